@@ -1,0 +1,1 @@
+export const SERVICE_RECORD_EDITS = [] as const;
