@@ -1,0 +1,34 @@
+import type { DocumentData } from '@sampan/domain/records/documentCodec';
+import type { QuerySpec } from '@sampan/domain/records/query';
+import type { DocumentWrite } from '@sampan/domain/records/writes';
+
+export interface DocumentReader {
+  getDocument(path: string): Promise<DocumentData | undefined>;
+  queryDocuments(query: QuerySpec): Promise<DocumentData[]>;
+}
+
+/** Writes are buffered until the callback returns, so a read may follow a write but cannot see it. */
+export interface Transaction extends DocumentReader {
+  writeDocument(write: DocumentWrite): void;
+  deleteDocument(path: string): void;
+}
+
+/** The part of Firestore that the modules use. */
+export interface Database extends DocumentReader {
+  countDocuments(query: QuerySpec): Promise<number>;
+  runTransaction<Result>(callback: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+}
+
+/** Documents per transaction of a bulk job: 200 records of the largest size stay under 10 MiB. */
+export const BATCH_SIZE = 200;
+
+/** Repeats `processBatch`, which returns its document count, until a batch is not full. */
+export async function runInBatches(
+  database: Database,
+  processBatch: (transaction: Transaction) => Promise<number>,
+): Promise<void> {
+  let documentCount: number;
+  do {
+    documentCount = await database.runTransaction(processBatch);
+  } while (documentCount >= BATCH_SIZE);
+}

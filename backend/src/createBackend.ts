@@ -1,0 +1,43 @@
+import type { Auth } from 'firebase-admin/auth';
+import { onCall } from 'firebase-functions/https';
+
+import { requireToken } from './common/authorization';
+import {
+  FUNCTION_OPTIONS,
+  toCallableFunction,
+  toScheduledFunction,
+  toTriggerFunction,
+} from './common/cloudFunctions';
+import type { BackendContext, BackendModule } from './common/module';
+import { submitEdit } from './modules/edits/submitEdit';
+import { createStaffModule } from './modules/staff';
+import { createRecordModules } from './recordModules';
+
+export interface BackendDependencies extends BackendContext {
+  auth: Auth;
+}
+
+export function createModules(dependencies: BackendDependencies): BackendModule[] {
+  return [...createRecordModules(dependencies), createStaffModule(dependencies)];
+}
+
+/** Returns every Cloud Function by its deployed name. */
+export function createBackend(dependencies: BackendDependencies): Record<string, unknown> {
+  const modules = createModules(dependencies);
+  const editEffects = modules.flatMap((module) => module.editEffects ?? []);
+
+  const functions: Record<string, unknown> = {
+    submitEdit: onCall<unknown>(FUNCTION_OPTIONS, ({ auth, data }) =>
+      submitEdit(dependencies, editEffects, requireToken(auth?.token), data),
+    ),
+  };
+  for (const { callables = [], triggers = [], jobs = [], httpFunctions } of modules) {
+    for (const handler of callables) {
+      functions[handler.contract.name] = toCallableFunction(dependencies.database, handler);
+    }
+    for (const trigger of triggers) functions[trigger.name] = toTriggerFunction(trigger);
+    for (const job of jobs) functions[job.name] = toScheduledFunction(job);
+    Object.assign(functions, httpFunctions);
+  }
+  return functions;
+}

@@ -1,0 +1,4 @@
+import { createProjectContext } from './common/projectContext';
+import { createBackend } from './createBackend';
+
+export = createBackend(createProjectContext());

@@ -1,0 +1,36 @@
+import { isSameSummary, summarizeFollowUps } from '@sampan/domain/follow-ups/summary';
+import { isLiveRecord } from '@sampan/domain/records/collections';
+import type { QueryFilter } from '@sampan/domain/records/query';
+import { updateRecord } from '@sampan/domain/records/writes';
+
+import type { Database, DocumentReader } from '../../common/database';
+import { getRecord, queryLiveRecords, writeRecords } from '../../common/records';
+
+/** At most three follow-ups determine a summary. Tombstones lack the ordered fields. */
+async function queryDeterminingFollowUps(reader: DocumentReader, customerId: string) {
+  const queryLatest = (field: string, ...filters: QueryFilter[]) =>
+    queryLiveRecords(reader, 'followUps', {
+      filters: [['customerId', '==', customerId], ...filters],
+      orderBy: [[field, 'desc']],
+      limit: 1,
+    });
+
+  const results = await Promise.all([
+    queryLatest('occurredAt'),
+    queryLatest('occurredAt', ['outcome', '==', 'reached']),
+    queryLatest('stageChosenAt'),
+  ]);
+  return results.flat();
+}
+
+/** Recomputes the customer's derived fields from its current follow-ups. Idempotent. */
+export function updateSummary(database: Database, customerId: string): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const customer = await getRecord(transaction, 'customers', customerId);
+    if (!isLiveRecord(customer)) return;
+
+    const summary = summarizeFollowUps(await queryDeterminingFollowUps(transaction, customerId));
+    if (isSameSummary(customer, summary)) return;
+    writeRecords(transaction, [updateRecord('customers', customerId, summary)]);
+  });
+}

@@ -1,0 +1,71 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+
+import { RequestRejectedError } from '@sampan/domain/api/callable';
+import { setRecord } from '@sampan/domain/records/writes';
+import type { NewStaff } from '@sampan/domain/staff/api';
+import type { Auth } from 'firebase-admin/auth';
+
+import type { Transaction } from '../../common/database';
+import type { BackendContext } from '../../common/module';
+import { queryLiveRecords, writeRecords } from '../../common/records';
+
+export interface StaffContext extends BackendContext {
+  auth: Auth;
+}
+
+/** Never shown to anyone. The prefix satisfies a policy that requires each character class. */
+export function generateUnusablePassword(): string {
+  return `aA1!${randomBytes(24).toString('base64url')}`;
+}
+
+/** Returns the id of the staff document for `newStaff.email`, creating the document if needed. */
+export async function reserveStaffDocument(
+  transaction: Transaction,
+  newStaff: NewStaff,
+  now: number,
+): Promise<string> {
+  const [existing] = await queryLiveRecords(transaction, 'staff', {
+    filters: [['email', '==', newStaff.email]],
+  });
+  if (existing) {
+    const isSameInvitation = existing.active && existing.role === newStaff.role;
+    if (!isSameInvitation) throw new RequestRejectedError('staffExists');
+    return existing.id;
+  }
+
+  const staffId = randomUUID();
+  const defaults = { active: true, pushTokens: [], mutedNoticeGroups: [], createdAt: now };
+  writeRecords(transaction, [setRecord('staff', staffId, { ...newStaff, ...defaults })]);
+  return staffId;
+}
+
+/** Creates the Auth account of a reserved staff document. The role claim marks it as complete. */
+export async function createAuthAccount(
+  auth: Auth,
+  staffId: string,
+  { email, displayName, role }: NewStaff,
+): Promise<void> {
+  const { users } = await auth.getUsers([{ uid: staffId }, { email }]);
+  const ownAccount = users.find(({ uid }) => uid === staffId);
+  if (ownAccount?.customClaims?.role) throw new RequestRejectedError('staffExists');
+
+  if (!ownAccount) {
+    // Anyone with the API key can register an address beforehand. That account must get no role.
+    for (const { uid } of users) await auth.deleteUser(uid);
+    const password = generateUnusablePassword();
+    await auth.createUser({ uid: staffId, email, displayName, password });
+  }
+  await auth.setCustomUserClaims(staffId, { role });
+}
+
+/** Safe to repeat after a failure at any step. */
+export async function createStaffAccount(
+  { auth, database, getCurrentTime }: StaffContext,
+  newStaff: NewStaff,
+): Promise<string> {
+  const staffId = await database.runTransaction((transaction) =>
+    reserveStaffDocument(transaction, newStaff, getCurrentTime()),
+  );
+  await createAuthAccount(auth, staffId, newStaff);
+  return staffId;
+}
