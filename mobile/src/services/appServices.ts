@@ -1,0 +1,18 @@
+import type { FirebaseSettings } from '../config/environment';
+import { createDeviceStorage } from './device/storage';
+import { createFirebaseClient, type FirebaseClient } from './firebase/client';
+import { createAuthPersistence } from './firebase/persistence';
+import type { KeyValueStorage } from './sync/ports';
+
+/** The external dependencies that an entry point passes to the app. */
+export interface AppServices {
+  firebase: FirebaseClient;
+  storage: KeyValueStorage;
+}
+
+export function createAppServices(settings: FirebaseSettings): AppServices {
+  return {
+    firebase: createFirebaseClient(settings, createAuthPersistence()),
+    storage: createDeviceStorage(),
+  };
+}

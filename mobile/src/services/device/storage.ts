@@ -1,0 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { KeyValueStorage } from '../sync/ports';
+
+export function createDeviceStorage(): KeyValueStorage {
+  return {
+    async listKeys(prefix) {
+      const keys = await AsyncStorage.getAllKeys();
+      return keys.filter((key) => key.startsWith(prefix));
+    },
+    async getItems(keys) {
+      if (keys.length === 0) return [];
+      const entries = await AsyncStorage.multiGet(keys);
+      return entries.map(([, value]) => value ?? null);
+    },
+    setItem: (key, value) => AsyncStorage.setItem(key, value),
+    async removeItems(keys) {
+      // Android rejects an empty key list.
+      if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+    },
+  };
+}

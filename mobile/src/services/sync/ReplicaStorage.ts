@@ -1,0 +1,191 @@
+import { COLLECTION_NAMES, type CollectionName } from '@sampan/domain/records/collections';
+import { roleSchema } from '@sampan/domain/staff/schema';
+import * as z from 'zod';
+
+import type { ErrorReporter, KeyValueStorage } from './ports';
+import type { Replica } from './Replica';
+import { advanceWindow, isInWindow } from './replicaWindow';
+import { parseShard, serializeAllShards, serializeChangedShards } from './shards';
+import { getUserKeyPrefix, readStoredJson } from './storedJson';
+import { SerialExecutor } from './timing';
+
+const REPLICA_FORMAT_VERSION = 1;
+
+const manifestSchema = z.object({
+  formatVersion: z.literal(REPLICA_FORMAT_VERSION),
+  role: roleSchema,
+  lastSyncAt: z.number().nullable(),
+  collections: z.record(
+    z.string(),
+    z.object({
+      shardCount: z.int().min(0).max(100_000),
+      cursor: z.number().nullable(),
+      isLoaded: z.boolean(),
+      completeAfter: z.number().nullable(),
+    }),
+  ),
+});
+
+type Manifest = z.infer<typeof manifestSchema>;
+
+const getManifestKey = (userId: string) => `${getUserKeyPrefix(userId, 'replica')}manifest`;
+
+export async function removeStoredReplica(storage: KeyValueStorage, userId: string): Promise<void> {
+  await storage.removeItems([getManifestKey(userId)]);
+  await storage.removeItems(await storage.listKeys(getUserKeyPrefix(userId, 'replica')));
+}
+
+/**
+ * Stores a replica as hash shards and one manifest. The manifest never claims more than the shards
+ * hold: it is written after shards that gain records and before shards that lose coverage.
+ */
+export class ReplicaStorage {
+  /** Device time at which the replica was last known to be current. */
+  lastSyncAt: number | null = null;
+  private readonly executor = new SerialExecutor();
+  private readonly shardCounts = new Map<CollectionName, number>();
+  private readonly corruptCollections = new Set<CollectionName>();
+  private narrowedManifest: Manifest | undefined;
+  private hasUnusedShards = true;
+  private isClosed = false;
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly replica: Replica,
+    private readonly reportError: ErrorReporter,
+  ) {}
+
+  /** A replica of another role or format version is removed, and downloaded again. */
+  async load(): Promise<void> {
+    const { id: userId, role } = this.replica.actor;
+    const manifest = await readStoredJson(this.storage, getManifestKey(userId), manifestSchema);
+    if (manifest?.role !== role) return removeStoredReplica(this.storage, userId);
+
+    this.lastSyncAt = manifest.lastSyncAt;
+    await Promise.all(COLLECTION_NAMES.map((name) => this.loadCollection(name, manifest)));
+    this.replica.removeRevokedRecords();
+    for (const collection of COLLECTION_NAMES) advanceWindow(this.replica, collection);
+    this.narrowedManifest = this.buildManifest();
+  }
+
+  save(): Promise<void> {
+    return this.executor.run(async () => {
+      if (this.isClosed) return;
+      if (this.narrowedManifest) await this.writeManifest(this.narrowedManifest);
+      this.narrowedManifest = undefined;
+
+      // Cursors are read first: records that arrive during the writes only make shards newer.
+      const manifest = this.buildManifest();
+      for (const collection of COLLECTION_NAMES) {
+        await this.writeShards(collection);
+        const entry = manifest.collections[collection];
+        if (entry) entry.shardCount = this.shardCounts.get(collection) ?? 0;
+      }
+      await this.writeManifest(manifest);
+      if (this.hasUnusedShards) await this.removeUnusedShards();
+    });
+  }
+
+  /** Waits for the running write, and ignores later calls to `save`. */
+  close(): Promise<void> {
+    return this.executor.run(async () => {
+      this.isClosed = true;
+    });
+  }
+
+  async closeAndRemove(): Promise<void> {
+    await this.close();
+    await removeStoredReplica(this.storage, this.replica.actor.id);
+  }
+
+  private async loadCollection(collection: CollectionName, manifest: Manifest): Promise<void> {
+    const entry = manifest.collections[collection];
+    if (!entry) return;
+
+    const state = this.replica.collections[collection];
+    this.shardCounts.set(collection, entry.shardCount);
+    for (const text of await this.storage.getItems(this.listShardKeys(collection))) {
+      try {
+        for (const record of parseShard(collection, text)) state.records.set(record.id, record);
+      } catch (error) {
+        this.reportError(`parse a stored shard of ${collection}`, error);
+        this.corruptCollections.add(collection);
+      }
+    }
+    // The cursor survives corruption, so that the intact shards still receive their deletions.
+    state.cursor = entry.cursor;
+    state.coverage = {
+      isLoaded: entry.isLoaded && !this.corruptCollections.has(collection),
+      completeAfter: entry.completeAfter,
+    };
+  }
+
+  private async writeShards(collection: CollectionName): Promise<void> {
+    const { records, dirtyIds, coverage } = this.replica.collections[collection];
+    const isCorrupt = this.corruptCollections.has(collection);
+    if (dirtyIds.size === 0 && !isCorrupt) return;
+
+    const changedIds = [...dirtyIds];
+    dirtyIds.clear();
+    const storedCount = this.shardCounts.get(collection) ?? 0;
+    const windowRecords = [...records.values()].filter((record) =>
+      isInWindow(collection, record, coverage.completeAfter),
+    );
+    const { shardCount, textByIndex } =
+      storedCount === 0 || isCorrupt
+        ? serializeAllShards(windowRecords, storedCount || 1)
+        : serializeChangedShards(windowRecords, storedCount, changedIds);
+
+    try {
+      for (const [index, text] of textByIndex) {
+        await this.storage.setItem(this.getShardKey(collection, shardCount, index), text);
+      }
+    } catch (error) {
+      for (const id of changedIds) dirtyIds.add(id);
+      throw error;
+    }
+    this.corruptCollections.delete(collection);
+    this.shardCounts.set(collection, shardCount);
+    this.hasUnusedShards ||= shardCount !== storedCount;
+  }
+
+  private async removeUnusedShards(): Promise<void> {
+    const userId = this.replica.actor.id;
+    const shardKeys = COLLECTION_NAMES.flatMap((collection) => this.listShardKeys(collection));
+    const usedKeys = new Set([getManifestKey(userId), ...shardKeys]);
+    const storedKeys = await this.storage.listKeys(getUserKeyPrefix(userId, 'replica'));
+    await this.storage.removeItems(storedKeys.filter((key) => !usedKeys.has(key)));
+    this.hasUnusedShards = false;
+  }
+
+  private buildManifest(): Manifest {
+    const collections: Manifest['collections'] = {};
+    for (const collection of COLLECTION_NAMES) {
+      const { cursor, coverage } = this.replica.collections[collection];
+      const shardCount = this.shardCounts.get(collection) ?? 0;
+      collections[collection] = { shardCount, cursor, ...coverage };
+    }
+    const { role } = this.replica.actor;
+    return {
+      formatVersion: REPLICA_FORMAT_VERSION,
+      role,
+      lastSyncAt: this.lastSyncAt,
+      collections,
+    };
+  }
+
+  private writeManifest(manifest: Manifest): Promise<void> {
+    return this.storage.setItem(getManifestKey(this.replica.actor.id), JSON.stringify(manifest));
+  }
+
+  private listShardKeys(collection: CollectionName): string[] {
+    const length = this.shardCounts.get(collection) ?? 0;
+    return Array.from({ length }, (_, index) => this.getShardKey(collection, length, index));
+  }
+
+  // The key includes the shard count, so resharding never overwrites the shards in use.
+  private getShardKey(collection: CollectionName, shardCount: number, index: number): string {
+    const prefix = getUserKeyPrefix(this.replica.actor.id, 'replica');
+    return `${prefix}${collection}/${shardCount}/${index}`;
+  }
+}
