@@ -1,0 +1,18 @@
+import { StyleSheet, View } from 'react-native';
+
+import { getTintStyle, radii, type Tone } from '../config/theme';
+import { AppText } from './AppText';
+
+export function Badge({ label, tone }: { label: string; tone: Tone }) {
+  return (
+    <View style={[styles.badge, getTintStyle(tone)]}>
+      <AppText variant="badge" tone={tone} numberOfLines={1}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { borderRadius: radii.badge, paddingHorizontal: 7, paddingVertical: 2, maxWidth: '100%' },
+});

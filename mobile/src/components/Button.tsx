@@ -1,0 +1,85 @@
+import { ActivityIndicator, StyleSheet, type ViewStyle } from 'react-native';
+
+import { colors, getTintStyle, radii, spacing, tones, type Tone } from '../config/theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  primary: { tone: 'primary', style: { backgroundColor: colors.primaryFill } },
+  success: { tone: 'primary', style: { backgroundColor: colors.successFill } },
+  info: { tone: 'primary', style: { backgroundColor: colors.infoFill } },
+  danger: { tone: 'primary', style: { backgroundColor: colors.dangerFill } },
+  secondary: {
+    tone: 'secondary',
+    style: { backgroundColor: colors.border, borderColor: colors.strongBorder, borderWidth: 1 },
+  },
+  successTint: { tone: 'success', style: getTintStyle('success') },
+  dangerTint: { tone: 'danger', style: getTintStyle('danger') },
+  text: { tone: 'accentOnTint', style: {} },
+} satisfies Record<string, { tone: Tone; style: ViewStyle }>;
+
+export type ButtonVariant = keyof typeof VARIANTS;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  /** Replaces `label` as the accessible name, such as "Call Chan Tai Man" for "Call". */
+  accessibleName?: string;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  isBusy?: boolean;
+  disabled?: boolean;
+  /** Shares the width of a row with the other buttons in it. */
+  fill?: boolean;
+}
+
+export function Button(props: ButtonProps) {
+  const { label, accessibleName, variant = 'primary', icon, isBusy, disabled, fill } = props;
+  const { tone, style } = VARIANTS[variant];
+  return (
+    <Touchable
+      aria-label={accessibleName ?? label}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
+      onPress={() => props.onPress()}
+      style={[styles.button, styles.labelled, style, fill && styles.fill]}
+    >
+      {isBusy && <ActivityIndicator aria-hidden color={tones[tone]} />}
+      {icon && !isBusy && <Icon name={icon} tone={tone} size={18} />}
+      <AppText variant="strong" tone={tone} style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+type IconButtonProps = Pick<ButtonProps, 'label' | 'onPress' | 'variant' | 'disabled'> & {
+  icon: IconName;
+};
+
+export function IconButton({ label, icon, onPress, variant = 'text', disabled }: IconButtonProps) {
+  const { tone, style } = VARIANTS[variant];
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.button, style]}
+    >
+      <Icon name={icon} tone={tone} size={22} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.control },
+  labelled: {
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    maxWidth: '100%',
+  },
+  fill: { flexGrow: 1, flexShrink: 1 },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

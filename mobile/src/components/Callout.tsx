@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { getTintStyle, radii, spacing, type Tone } from '../config/theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { layoutStyles, Row } from './Layout';
+
+interface CalloutProps {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: ReactNode;
+}
+
+/** A tinted strip of text. Screen readers announce the danger tone at once. */
+export function Callout({ message, tone = 'info', icon, action }: CalloutProps) {
+  const defaultIcon = tone === 'info' ? 'information-circle-outline' : 'alert-circle-outline';
+  return (
+    <Row role={tone === 'danger' ? 'alert' : undefined} style={[styles.strip, getTintStyle(tone)]}>
+      <Icon name={icon ?? defaultIcon} tone={tone} size={16} />
+      <AppText variant="label" tone={tone} style={[layoutStyles.fill, styles.message]}>
+        {message}
+      </AppText>
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { borderRadius: radii.chip, paddingHorizontal: spacing.sm + 2 },
+  message: { paddingVertical: spacing.sm },
+});

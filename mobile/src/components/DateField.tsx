@@ -1,0 +1,134 @@
+import {
+  addCalendarDays,
+  toCalendarDate,
+  toClockTime,
+  toInstant,
+  type CalendarDate,
+  type ClockTime,
+} from '@sampan/domain/time/hongKongTime';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { isDeviceOnHongKongTime } from '../config/dateFormat';
+import { IconButton } from './Button';
+import { ChipGroup } from './Chip';
+import { DateTimeInput } from './DateTimeInput';
+import { DayTile } from './DayTile';
+import { Field, type FieldProps } from './Field';
+import { Column, Row } from './Layout';
+import { createOptions } from './options';
+import { useToday } from './useToday';
+
+const COMMON_TIMES = ['09:30', '11:00', '14:30', '16:00', '17:30'];
+
+interface DateFieldProps extends FieldProps {
+  value: CalendarDate | null;
+  onChange: (date: CalendarDate) => void;
+  /** Makes the field optional. */
+  onClear?: () => void;
+  /** The days offered as tiles, relative to today. */
+  dayOffsets?: readonly number[];
+  disabled?: boolean;
+}
+
+export function DateField(props: DateFieldProps) {
+  const { value, onChange, onClear, dayOffsets, disabled, ...fieldProps } = props;
+  const { t } = useTranslation();
+  const today = useToday();
+  const dates = dayOffsets?.map((offset) => addCalendarDays(today, offset));
+
+  return (
+    <Field {...fieldProps}>
+      {dates && !disabled && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.strip}
+        >
+          {dates.map((date) => (
+            <Column key={date} style={styles.tile}>
+              <DayTile
+                date={date}
+                isToday={date === today}
+                isSelected={date === value}
+                onPress={() => onChange(date)}
+              />
+            </Column>
+          ))}
+        </ScrollView>
+      )}
+      <Row>
+        <Column fill>
+          <DateTimeInput
+            mode="date"
+            label={props.label}
+            value={value}
+            onChange={onChange}
+            disabled={disabled}
+          />
+        </Column>
+        {onClear && value !== null && !disabled && (
+          <IconButton
+            icon="close"
+            variant="secondary"
+            label={t('common.labelledValue', { label: t('common.clear'), value: props.label })}
+            onPress={onClear}
+          />
+        )}
+      </Row>
+    </Field>
+  );
+}
+
+interface InstantFieldProps extends FieldProps, Pick<DateFieldProps, 'dayOffsets'> {
+  value: number;
+  onChange: (instant: number) => void;
+  /** Without it only the date is offered, and the time of day is kept. */
+  timeLabel?: string;
+  offersCommonTimes?: boolean;
+}
+
+/** Edits an instant as a Hong Kong date and time. */
+export function InstantField(props: InstantFieldProps) {
+  const { value, onChange, timeLabel, offersCommonTimes, error, ...dateFieldProps } = props;
+  const { t } = useTranslation();
+  const [date, time] = [toCalendarDate(value), toClockTime(value)];
+  const changeTime = (newTime: ClockTime) => onChange(toInstant(date, newTime));
+
+  return (
+    <Column>
+      <DateField
+        {...dateFieldProps}
+        value={date}
+        onChange={(newDate) => onChange(toInstant(newDate, time))}
+        error={timeLabel === undefined ? error : undefined}
+      />
+      {timeLabel !== undefined && (
+        <Field
+          label={
+            isDeviceOnHongKongTime()
+              ? timeLabel
+              : t('common.dates.timeInHongKong', { label: timeLabel })
+          }
+          error={error}
+        >
+          {offersCommonTimes && (
+            <ChipGroup
+              label={t('common.choose')}
+              options={createOptions(COMMON_TIMES, String)}
+              value={time}
+              onChange={changeTime}
+            />
+          )}
+          <DateTimeInput mode="time" label={timeLabel} value={time} onChange={changeTime} />
+        </Field>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { gap: 6, paddingBottom: 2 },
+  tile: { minWidth: 52 },
+});

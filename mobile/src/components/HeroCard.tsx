@@ -1,0 +1,52 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii } from '../config/theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Column, Row } from './Layout';
+
+/** The first character of the first two words, which for a Chinese name is the surname. */
+function getInitials(name: string): string {
+  const initials = name.split(/\s+/, 2).map((word) => Array.from(word)[0]);
+  return initials.join('').toUpperCase();
+}
+
+type HeroCardProps = PropsWithChildren<{ title: string; subtitles?: (string | null)[] }>;
+
+/** Heads a detail screen. `children` are badges. */
+export function HeroCard({ title, subtitles = [], children }: HeroCardProps) {
+  return (
+    <Card>
+      <Row gap="md">
+        <View aria-hidden style={styles.initials}>
+          <AppText variant="name" allowFontScaling={false}>
+            {getInitials(title)}
+          </AppText>
+        </View>
+        <Column fill gap="none">
+          <AppText selectable role="heading" aria-level={2} variant="name">
+            {title}
+          </AppText>
+          {subtitles.filter(Boolean).map((subtitle, index) => (
+            <AppText key={index} selectable variant="caption" tone="secondary">
+              {subtitle}
+            </AppText>
+          ))}
+        </Column>
+      </Row>
+      {children && <Row wrap>{children}</Row>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  initials: {
+    width: 48,
+    height: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.row,
+    backgroundColor: colors.primaryFill,
+  },
+});

@@ -1,0 +1,48 @@
+import { createContext, useContext, type PropsWithChildren } from 'react';
+import { Modal, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { colors } from '../config/theme';
+import { KeyboardAvoidingFrame } from './KeyboardAvoidingFrame';
+import { layoutStyles } from './Layout';
+
+/** A native modal covers every view, so a lock screen has to hide modals through this context. */
+export const ModalsHiddenContext = createContext(false);
+
+type ModalFrameProps = PropsWithChildren<{
+  label: string;
+  /** Called for Android's Back, for Escape and for a tap on the scrim. */
+  onClose: () => void;
+  style?: StyleProp<ViewStyle>;
+}>;
+
+/** The scrim under dialogs, sheets and the drawer. It is open for as long as it is mounted. */
+export function ModalFrame({ label, onClose, style, children }: ModalFrameProps) {
+  const isHidden = useContext(ModalsHiddenContext);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      visible={!isHidden}
+      onRequestClose={onClose}
+    >
+      <View style={styles.scrim}>
+        <KeyboardAvoidingFrame>
+          <View style={[layoutStyles.fill, style]}>
+            <View
+              style={StyleSheet.absoluteFill}
+              onStartShouldSetResponder={() => true}
+              onResponderRelease={onClose}
+            />
+            {children}
+          </View>
+        </KeyboardAvoidingFrame>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+});

@@ -1,0 +1,78 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii, spacing } from '../config/theme';
+import { AppText } from './AppText';
+import { IconButton } from './Button';
+import { ConfirmProvider } from './ConfirmProvider';
+import { Column, layoutStyles, Row } from './Layout';
+import { ModalFrame } from './ModalFrame';
+import { ScreenFooter } from './ScrollScreen';
+
+type SheetProps = PropsWithChildren<{
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  /** Takes the full height, which a virtualized list needs. */
+  isFullHeight?: boolean;
+}>;
+
+export function Sheet({ title, subtitle, onClose, isFullHeight, children }: SheetProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <ModalFrame
+      label={title}
+      onClose={onClose}
+      style={[styles.frame, { paddingTop: insets.top + spacing.xl }]}
+    >
+      <View
+        style={[styles.sheet, { paddingBottom: insets.bottom }, isFullHeight && layoutStyles.fill]}
+      >
+        <Row style={styles.header}>
+          <Column fill gap="none">
+            <AppText role="heading" aria-level={2} variant="name" numberOfLines={2}>
+              {title}
+            </AppText>
+            {subtitle !== undefined && (
+              <AppText variant="caption" tone="muted">
+                {subtitle}
+              </AppText>
+            )}
+          </Column>
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        </Row>
+        <ConfirmProvider>{children}</ConfirmProvider>
+      </View>
+    </ModalFrame>
+  );
+}
+
+/** The scrolling content of a sheet, with an optional pinned footer. */
+export function SheetBody({ footer, children }: PropsWithChildren<{ footer?: ReactNode }>) {
+  return (
+    <>
+      <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
+        {children}
+      </ScrollView>
+      {footer && <ScreenFooter>{footer}</ScreenFooter>}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { justifyContent: 'flex-end' },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  header: { paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingVertical: spacing.sm },
+  body: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md, gap: spacing.md },
+});

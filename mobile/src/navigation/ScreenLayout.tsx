@@ -1,0 +1,29 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import { layoutStyles } from '../components/Layout';
+import { reportError } from '../services/reportError';
+
+/** A covered screen stays in the page. Hiding it keeps it out of the keyboard's tab order. */
+function HiddenWhenCovered({ children }: PropsWithChildren) {
+  const isCovered = !useIsFocused() && Platform.OS === 'web';
+  return <View style={[layoutStyles.fill, isCovered && styles.hidden]}>{children}</View>;
+}
+
+export function renderScreenLayout(header: ReactNode, content: ReactNode) {
+  return (
+    <HiddenWhenCovered>
+      {header}
+      <ErrorBoundary onError={(error) => reportError('render a screen', error)}>
+        {content}
+      </ErrorBoundary>
+    </HiddenWhenCovered>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Not `display: none`, under which FlashList measures zero-height rows and renders all of them.
+  hidden: { visibility: 'hidden' },
+});

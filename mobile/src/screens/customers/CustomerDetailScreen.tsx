@@ -1,0 +1,63 @@
+import { canManageCustomer } from '@sampan/domain/customers/policy';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { HeroCard } from '../../components/HeroCard';
+import { Column, Row } from '../../components/Layout';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { useAppNavigation, useRouteParams } from '../../navigation/routeTypes';
+import { useRecord } from '../../store/records';
+import { useActor } from '../../store/session/hooks';
+import { DetailContactButtons } from '../contact/ContactButtons';
+import { FollowUpTimeline } from '../follow-ups/FollowUpTimeline';
+import {
+  LastChangedText,
+  LevelBadge,
+  NoMarketingBadge,
+  StageBadge,
+  UnsentEditBadge,
+} from '../shared/recordMarks';
+import { MissingRecordView } from '../shared/recordStates';
+import { CustomerDetails } from './CustomerDetails';
+import { DeleteCustomerButton } from './DeleteCustomerButton';
+
+export function CustomerDetailScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const actor = useActor();
+  const { customerId } = useRouteParams<'CustomerDetail'>();
+  const customer = useRecord('customers', customerId);
+  if (!customer) return <MissingRecordView collection="customers" id={customerId} />;
+
+  return (
+    <ScrollScreen>
+      <HeroCard title={customer.name} subtitles={[customer.otherName, customer.company]}>
+        <LevelBadge level={customer.level} />
+        <StageBadge stage={customer.stage} />
+        {customer.noMarketingAt !== null && <NoMarketingBadge />}
+        <UnsentEditBadge collection="customers" id={customerId} />
+      </HeroCard>
+      <Column gap="sm">
+        <DetailContactButtons customer={customer} />
+        <Row wrap>
+          <Button
+            fill
+            icon="add"
+            label={t('followUps.add')}
+            onPress={() => navigation.navigate('FollowUpCreate', { customerId })}
+          />
+          <Button
+            variant="secondary"
+            icon="create-outline"
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('CustomerEdit', { customerId })}
+          />
+        </Row>
+      </Column>
+      <FollowUpTimeline customer={customer} />
+      <CustomerDetails customer={customer} />
+      <LastChangedText record={customer} />
+      {canManageCustomer(actor, customer) && <DeleteCustomerButton customer={customer} />}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,144 @@
+import { LEVELS, SOURCES, type CustomerFields } from '@sampan/domain/customers/schema';
+import { useState } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { Column, Row } from '../../components/Layout';
+import { createOptions } from '../../components/options';
+import { PickerField } from '../../components/PickerField';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useDateFormatter } from '../../config/dateFormat';
+import { EMAIL_INPUT_PROPS, FormField, FormTextField } from '../shared/formFields';
+import { StaffField, StaffListField } from '../shared/staffPickers';
+import { PhoneField } from './PhoneField';
+
+type CustomerForm = UseFormReturn<CustomerFields, unknown, CustomerFields>;
+
+const EXTRA_FIELDS = ['otherName', 'otherPhone', 'wechatId', 'notes', 'noMarketingAt'] as const;
+
+function ExtraFields({ form: { control } }: { form: CustomerForm }) {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormatter();
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="otherName"
+        label={t('customers.fields.otherName')}
+        autoCapitalize="words"
+      />
+      <PhoneField control={control} name="otherPhone" label={t('customers.fields.otherPhone')} />
+      <FormTextField
+        control={control}
+        name="wechatId"
+        label={t('customers.fields.wechatId')}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <FormTextField control={control} name="notes" label={t('customers.fields.notes')} multiline />
+      <FormField control={control} name="noMarketingAt">
+        {({ value, onChange }) => (
+          <SwitchRow
+            label={t('customers.fields.noMarketingAt')}
+            hint={
+              value === null
+                ? t('customers.noMarketingHint')
+                : t('customers.noMarketingSince', { date: formatDate(value) })
+            }
+            value={value !== null}
+            onChange={(isOptedOut) => onChange(isOptedOut ? Date.now() : null)}
+          />
+        )}
+      </FormField>
+    </>
+  );
+}
+
+export function CustomerFormFields({
+  form,
+  canAssign,
+}: {
+  form: CustomerForm;
+  canAssign: boolean;
+}) {
+  const { t } = useTranslation();
+  const { control } = form;
+  const ownerId = useWatch({ control, name: 'ownerId' });
+  const [showsExtraFields, setShowsExtraFields] = useState(() =>
+    form.getValues(EXTRA_FIELDS).some(Boolean),
+  );
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('customers.fields.name')}
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="company"
+        label={t('customers.fields.company')}
+        autoCapitalize="words"
+      />
+      <PhoneField control={control} name="phone" label={t('customers.fields.phone')} />
+      <FormTextField
+        {...EMAIL_INPUT_PROPS}
+        control={control}
+        name="email"
+        label={t('customers.fields.email')}
+      />
+      <Row gap="md">
+        <Column fill>
+          <FormField control={control} name="source">
+            {(field) => (
+              <PickerField
+                {...field}
+                label={t('customers.fields.source')}
+                options={createOptions(SOURCES, (source) => t(`customers.sources.${source}`))}
+              />
+            )}
+          </FormField>
+        </Column>
+        <Column fill>
+          <FormField control={control} name="level">
+            {(field) => (
+              <PickerField
+                {...field}
+                label={t('customers.fields.level')}
+                options={createOptions(LEVELS, String)}
+              />
+            )}
+          </FormField>
+        </Column>
+      </Row>
+      <FormField control={control} name="ownerId">
+        {(field) => (
+          <StaffField {...field} label={t('customers.fields.ownerId')} disabled={!canAssign} />
+        )}
+      </FormField>
+      <FormField control={control} name="collaboratorIds">
+        {(field) => (
+          <StaffListField
+            {...field}
+            label={t('customers.fields.collaboratorIds')}
+            isOffered={(staffId) => staffId !== ownerId}
+            disabled={!canAssign}
+          />
+        )}
+      </FormField>
+      {showsExtraFields ? (
+        <ExtraFields form={form} />
+      ) : (
+        <Button
+          variant="secondary"
+          icon="chevron-down"
+          label={t('customers.moreFields')}
+          onPress={() => setShowsExtraFields(true)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '../../components/Chip';
+import { createOptions } from '../../components/options';
+import { OptionSheet } from '../../components/OptionSheet';
+import { CUSTOMER_SORT_ORDERS, type CustomerSortOrder } from '../../store/customers';
+
+interface SortChipProps {
+  value: CustomerSortOrder;
+  onChange: (sortOrder: CustomerSortOrder) => void;
+}
+
+export function SortChip({ value, onChange }: SortChipProps) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Chip
+        label={t('customers.sort')}
+        trailingIcon="swap-vertical"
+        isSelected={false}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OptionSheet
+          title={t('customers.sort')}
+          options={createOptions(CUSTOMER_SORT_ORDERS, (order) =>
+            t(`customers.sortOrders.${order}`),
+          )}
+          selectedValues={[value]}
+          onSelect={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

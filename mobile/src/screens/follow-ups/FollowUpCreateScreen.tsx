@@ -1,0 +1,85 @@
+import { assertAllowed } from '@sampan/domain/edits/rejection';
+import { buildFollowUpCreation } from '@sampan/domain/follow-ups/edits';
+import { STAGES } from '@sampan/domain/follow-ups/stages';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { createOptions } from '../../components/options';
+import { PickerField } from '../../components/PickerField';
+import { showToast } from '../../components/Toast';
+import { useAppNavigation, useRouteParams } from '../../navigation/routeTypes';
+import { generateId } from '../../services/device/generateId';
+import { useRecord } from '../../store/records';
+import { useSession } from '../../store/session/hooks';
+import { CustomerField } from '../shared/customerPickers';
+import { FormField } from '../shared/formFields';
+import { FormScreen } from '../shared/FormScreen';
+import { useDraftForm } from '../shared/useDraftForm';
+import {
+  FollowUpFormFields,
+  followUpFormSchema,
+  type FollowUpFormValues,
+} from './FollowUpFormFields';
+import { useStageConfirmation } from './useStageConfirmation';
+
+export function FollowUpCreateScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { engine } = useSession();
+  const { confirmNewFollowUpStage } = useStageConfirmation();
+  const initialCustomerId = useRouteParams<'FollowUpCreate'>()?.customerId ?? '';
+  const [openedAt] = useState(Date.now);
+  const { form, isDraftRestored, clearDraft } = useDraftForm({
+    draftKey: `followUp/new/${initialCustomerId}`,
+    schema: followUpFormSchema,
+    initialValues: {
+      customerId: initialCustomerId,
+      method: 'call',
+      outcome: 'reached',
+      stage: null,
+      note: '',
+      occurredAt: openedAt,
+      nextActionAt: null,
+    },
+  });
+  const { control } = form;
+  const customer = useRecord('customers', useWatch({ control, name: 'customerId' }));
+
+  const createFollowUp = async (values: FollowUpFormValues) => {
+    assertAllowed(customer, 'noAccess');
+    const { customerId: _customerId, stage: pickedStage, ...fields } = values;
+    const stage = pickedStage ?? customer.stage;
+    if (!(await confirmNewFollowUpStage(customer.stage, stage))) return;
+
+    const recordId = generateId();
+    const payload = buildFollowUpCreation({ recordId, customer, fields, stage, now: Date.now() });
+    await engine.submitEdit(payload, customer.name);
+    clearDraft();
+    showToast(t('followUps.saved'));
+    navigation.goBack();
+  };
+
+  return (
+    <FormScreen form={form} onSubmit={createFollowUp} isDraftRestored={isDraftRestored}>
+      <FormField control={control} name="customerId">
+        {(field) => <CustomerField {...field} onChange={(id) => field.onChange(id ?? '')} />}
+      </FormField>
+      <FollowUpFormFields
+        control={control}
+        stageField={
+          <FormField control={control} name="stage">
+            {({ value, onChange }) => (
+              <PickerField
+                label={t('followUps.fields.stage')}
+                options={createOptions(STAGES, (stage) => t(`followUps.stages.${stage}`))}
+                value={value ?? customer?.stage ?? 'new'}
+                onChange={onChange}
+              />
+            )}
+          </FormField>
+        }
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,50 @@
+import type { PropsWithChildren } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import type { ReasonMessages } from './describeError';
+import { useAction } from './useAction';
+
+type FormScreenProps<Input extends FieldValues, Output> = PropsWithChildren<{
+  form: UseFormReturn<Input, unknown, Output>;
+  /** A failure is shown above the button, and the form stays open. */
+  onSubmit: (values: Output) => Promise<void>;
+  submitLabel?: string;
+  isDraftRestored?: boolean;
+  reasonMessages?: ReasonMessages;
+}>;
+
+export function FormScreen<Input extends FieldValues, Output>(
+  props: FormScreenProps<Input, Output>,
+) {
+  const { form, onSubmit, submitLabel, isDraftRestored, reasonMessages, children } = props;
+  const { t } = useTranslation();
+  const submit = useAction(() => form.handleSubmit((values) => onSubmit(values))(), {
+    reasonMessages,
+    showsErrorInline: true,
+  });
+  // The invalid field may be scrolled out of view.
+  const hasInvalidField = Object.keys(form.formState.errors).length > 0;
+  const errorMessage = hasInvalidField ? t('errors.invalidFields') : submit.errorMessage;
+
+  return (
+    <ScrollScreen
+      footer={
+        <>
+          {errorMessage !== undefined && <Callout tone="danger" message={errorMessage} />}
+          <Button
+            label={submitLabel ?? t('common.save')}
+            isBusy={submit.isBusy}
+            onPress={submit.run}
+          />
+        </>
+      }
+    >
+      {isDraftRestored && <Callout message={t('common.draftRestored')} />}
+      {children}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,83 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { hasFields, pickChangedFields } from '@sampan/domain/edits/pickChangedFields';
+import { useEffect, useState } from 'react';
+import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+
+import { useConfirm } from '../../components/ConfirmProvider';
+import { useAppNavigation } from '../../navigation/routeTypes';
+import { useSession } from '../../store/session/hooks';
+
+const draftSchema = z.record(z.string(), z.unknown());
+
+interface DraftFormOptions<Input, Output> {
+  /** Identifies the form and its record, such as `customer/${id}`. */
+  draftKey: string;
+  schema: z.ZodType<Output, Input>;
+  /** Read once, when the form opens. */
+  initialValues: Input;
+}
+
+/** Asks before leaving while a draft is stored under `storageKey`. */
+function useDiscardConfirmation(storageKey: string): void {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const confirm = useConfirm();
+  const { localValues } = useSession();
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', (event) => {
+        if (!localValues.getValue(storageKey, draftSchema)) return;
+        event.preventDefault();
+        void confirm({
+          title: t('common.discard.title'),
+          message: t('common.discard.message'),
+          confirmLabel: t('common.discard.confirm'),
+          cancelLabel: t('common.discard.cancel'),
+          isDestructive: true,
+        }).then((isConfirmed) => {
+          if (!isConfirmed) return;
+          localValues.setValue(storageKey, undefined);
+          navigation.dispatch(event.data.action);
+        });
+      }),
+    [navigation, confirm, localValues, storageKey, t],
+  );
+}
+
+/** A form whose changed fields are stored as they are typed, so that they survive a restart. */
+export function useDraftForm<Input extends FieldValues, Output extends FieldValues>(
+  options: DraftFormOptions<Input, Output>,
+) {
+  const { localValues } = useSession();
+  const storageKey = `draft/${options.draftKey}`;
+  const [initialValues] = useState(options.initialValues);
+  const [restoredDraft] = useState(() => localValues.getValue(storageKey, draftSchema));
+  const form = useForm<Input, unknown, Output>({
+    resolver: zodResolver(options.schema),
+    defaultValues: { ...initialValues, ...restoredDraft } as DefaultValues<Input>,
+  });
+
+  useDiscardConfirmation(storageKey);
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback({ values }) {
+          const changes = pickChangedFields(initialValues, values);
+          localValues.setValue(storageKey, hasFields(changes) ? changes : undefined);
+        },
+      }),
+    [form, initialValues, localValues, storageKey],
+  );
+
+  return {
+    form,
+    initialValues,
+    isDraftRestored: restoredDraft !== undefined,
+    /** Call after saving and before navigating away. */
+    clearDraft: () => localValues.setValue(storageKey, undefined),
+  };
+}

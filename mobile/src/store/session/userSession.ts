@@ -1,0 +1,104 @@
+import { ACCOUNT_DISABLED, RequestRejectedError } from '@sampan/domain/api/callable';
+import type { Actor } from '@sampan/domain/staff/policy';
+import { staffSchema } from '@sampan/domain/staff/schema';
+import type * as z from 'zod';
+import { createStore, type StoreApi } from 'zustand';
+
+import type { AppServices } from '../../services/appServices';
+import { generateId } from '../../services/device/generateId';
+import { subscribeToReconnectSignals } from '../../services/device/reconnectSignals';
+import { callFunction } from '../../services/firebase/callFunction';
+import { createRemoteStore } from '../../services/firebase/remoteStore';
+import { reportError } from '../../services/reportError';
+import type { QueueEntry } from '../../services/sync/EditQueue';
+import { RemoteUnavailableError } from '../../services/sync/errors';
+import type { AccountStatus } from '../../services/sync/ports';
+import { SyncEngine, type SyncState } from '../../services/sync/SyncEngine';
+import type { FunctionCaller } from '../services';
+import { LocalValues } from './LocalValues';
+
+/** Enough to open the app offline, before Firebase Auth has started. It holds no credential. */
+export const savedAccountSchema = staffSchema.pick({
+  id: true,
+  email: true,
+  displayName: true,
+  role: true,
+});
+
+export type SavedAccount = z.infer<typeof savedAccountSchema>;
+
+export interface SessionSyncState extends SyncState {
+  /** The edit that the server rejected most recently, followed by its dependents. */
+  lastRejectedEntries: readonly QueueEntry[];
+}
+
+/** Everything that belongs to the signed-in person in their current role. */
+export interface UserSession {
+  account: SavedAccount;
+  actor: Actor;
+  engine: SyncEngine;
+  syncStore: StoreApi<SessionSyncState>;
+  localValues: LocalValues;
+  /** For operations that cannot queue. Rejects at once while offline. */
+  callFunction: FunctionCaller;
+  /** Each runs once when the person signs out or is signed out. */
+  signOutTasks: Set<() => Promise<void>>;
+  close(): Promise<void>;
+}
+
+export async function openUserSession(
+  { firebase, storage }: AppServices,
+  account: SavedAccount,
+  onAccountChanged: (status: AccountStatus) => void,
+): Promise<UserSession> {
+  const actor = { id: account.id, role: account.role };
+  const engine: SyncEngine = new SyncEngine({
+    actor,
+    storage,
+    remote: createRemoteStore(firebase, actor.id),
+    getCurrentTime: () => Date.now(),
+    getRandomFraction: Math.random,
+    generateId,
+    reportError,
+    onStateChanged: () => syncStore.setState(engine.getState()),
+    onEditsRejected: (entries) => syncStore.setState({ lastRejectedEntries: entries }),
+    onAccountChanged,
+  });
+  const localValues = new LocalValues(engine.priorityStorage, actor.id);
+  await Promise.all([engine.load(), localValues.load()]);
+
+  const syncStore = createStore<SessionSyncState>(() => ({
+    ...engine.getState(),
+    lastRejectedEntries: [],
+  }));
+  engine.start();
+  const unsubscribe = subscribeToReconnectSignals(() => engine.syncNow());
+
+  return {
+    account,
+    actor,
+    engine,
+    syncStore,
+    localValues,
+    signOutTasks: new Set(),
+
+    async callFunction(contract, request) {
+      try {
+        if (engine.getState().connectionStatus === 'offline') {
+          throw new RemoteUnavailableError(`${contract.name} needs a connection`);
+        }
+        return await callFunction(firebase, contract, request);
+      } catch (error) {
+        const isDisabled =
+          error instanceof RequestRejectedError && error.reason === ACCOUNT_DISABLED;
+        if (isDisabled || error instanceof RemoteUnavailableError) engine.syncNow();
+        throw error;
+      }
+    },
+
+    async close() {
+      unsubscribe();
+      await Promise.all([engine.stop(), localValues.waitForWrites()]);
+    },
+  };
+}
