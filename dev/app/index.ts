@@ -1,0 +1,12 @@
+import { createApp } from '@sampan/mobile/App';
+import { createAppServices } from '@sampan/mobile/src/services/appServices';
+import { registerRootComponent } from 'expo';
+
+import { connectEmulators, EMULATOR_SETTINGS } from './connectEmulators';
+import { getServerAddress } from './serverAddress';
+
+const { host, ports } = getServerAddress();
+const services = createAppServices(EMULATOR_SETTINGS);
+connectEmulators(services.firebase, host, ports);
+
+registerRootComponent(createApp(services));

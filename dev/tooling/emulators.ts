@@ -1,0 +1,112 @@
+import {
+  copyFileSync,
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  watchFile,
+  writeFileSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import backendPackage from '@sampan/backend/package.json';
+import { getBundleOptions } from '@sampan/backend/scripts/bundleOptions';
+import { context as createBundler } from 'esbuild';
+
+import { PROJECT_ID, type Ports } from '../addresses';
+import { resolveProjectPath } from './paths';
+import { assertEmulatorPrerequisites, assertPortsFree } from './prerequisites';
+import { startService, type Service } from './processes';
+
+interface EmulatorOptions {
+  host: string;
+  ports: Ports;
+  /** Keeps the data between runs. */
+  dataDirectory?: string;
+  onLine: (line: string) => void;
+}
+
+export function getWorkDirectory(ports: Ports): string {
+  return resolveProjectPath('.cache', `emulators-${ports.app}`);
+}
+
+export function getFileDirectory({
+  ports,
+  dataDirectory,
+}: Pick<EmulatorOptions, 'ports' | 'dataDirectory'>): string {
+  return path.join(dataDirectory ?? getWorkDirectory(ports), 'files');
+}
+
+const getExportDirectory = (dataDirectory: string) => path.join(dataDirectory, 'emulators');
+
+export function hasSavedData(dataDirectory: string): boolean {
+  return existsSync(path.join(getExportDirectory(dataDirectory), 'firebase-export-metadata.json'));
+}
+
+/** Writes a Firebase project for these ports, and keeps its rules and functions up to date. */
+async function prepareProject(directory: string, { host, ports }: EmulatorOptions): Promise<void> {
+  mkdirSync(path.join(directory, 'functions'), { recursive: true });
+  const writeJson = (file: string, value: object) =>
+    writeFileSync(path.join(directory, file), JSON.stringify(value));
+
+  writeJson('functions/package.json', {
+    main: 'index.js',
+    engines: { node: '22' },
+    dependencies: backendPackage.dependencies,
+  });
+  writeJson('firebase.json', {
+    firestore: { rules: 'firestore.rules' },
+    functions: { source: 'functions' },
+    emulators: {
+      auth: { host, port: ports.auth },
+      firestore: { host, port: ports.firestore, websocketPort: ports.firestoreWebSocket },
+      functions: { host, port: ports.functions },
+      hub: { port: ports.hub },
+      logging: { port: ports.logging },
+      eventarc: { port: ports.eventarc },
+      tasks: { port: ports.tasks },
+      ui: { enabled: false },
+    },
+  });
+
+  const rulesFile = resolveProjectPath('backend/firestore.rules');
+  const copyRules = () => copyFileSync(rulesFile, path.join(directory, 'firestore.rules'));
+  copyRules();
+  watchFile(rulesFile, { interval: 500 }, copyRules);
+
+  const entryPoint = resolveProjectPath('dev/backend/index.ts');
+  const bundler = await createBundler(
+    getBundleOptions(entryPoint, path.join(directory, 'functions/index.js')),
+  );
+  await bundler.rebuild();
+  await bundler.watch();
+}
+
+export async function startEmulators(options: EmulatorOptions): Promise<Service> {
+  const { host, ports, dataDirectory, onLine } = options;
+  const { app: _appPort, ...emulatorPorts } = ports;
+  assertEmulatorPrerequisites();
+  await assertPortsFree(host, Object.values(emulatorPorts));
+
+  console.error('Starting the Firebase emulators…');
+  const directory = getWorkDirectory(ports);
+  await prepareProject(directory, options);
+
+  const args = ['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID];
+  if (dataDirectory) {
+    mkdirSync(dataDirectory, { recursive: true });
+    args.push('--export-on-exit', getExportDirectory(dataDirectory));
+    if (hasSavedData(dataDirectory)) args.push('--import', getExportDirectory(dataDirectory));
+  }
+  return startService('firebase', args, {
+    cwd: directory,
+    env: {
+      // The CLI finds its hub through one file per project id in TMPDIR, which suites must not share.
+      TMPDIR: mkdtempSync(path.join(tmpdir(), 'sampan-')),
+      FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+      SAMPAN_FILE_DIRECTORY: getFileDirectory(options),
+    },
+    readyPattern: /All emulators ready/,
+    onLine,
+  });
+}
