@@ -1,0 +1,39 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: [
+            '{domain,backend,mobile,dev,bench}/**/*.test.ts',
+            'test/{sync,memory}/**/*.test.ts',
+          ],
+          exclude: ['**/node_modules/**', '**/*.emulator.test.ts'],
+          testTimeout: 120_000,
+        },
+      },
+      {
+        test: {
+          name: 'emulator',
+          include: ['test/{rules,backend}/**/*.test.ts', 'test/**/*.emulator.test.ts'],
+          // The files share one set of emulators, and loading the SDKs once saves seconds per file.
+          fileParallelism: false,
+          isolate: false,
+          testTimeout: 120_000,
+          hookTimeout: 120_000,
+          expect: { poll: { timeout: 60_000, interval: 100 } },
+        },
+      },
+      {
+        test: {
+          name: 'build',
+          include: ['test/build/**/*.test.ts'],
+          testTimeout: 120_000,
+          hookTimeout: 900_000,
+        },
+      },
+    ],
+  },
+});
