@@ -3,9 +3,10 @@ import type { FollowUp } from '@sampan/domain/follow-ups/schema';
 import { EMPTY_FOLLOW_UP_SUMMARY } from '@sampan/domain/follow-ups/summary';
 import { pickAccessFields } from '@sampan/domain/records/base';
 import type { ScheduleEntry } from '@sampan/domain/schedule/schema';
+import { getReminderTime } from '@sampan/domain/schedule/timing';
 import type { ServiceRecord } from '@sampan/domain/service-records/schema';
 import type { Staff } from '@sampan/domain/staff/schema';
-import { HOUR_MS, MINUTE_MS } from '@sampan/domain/time/durations';
+import { HOUR_MS } from '@sampan/domain/time/durations';
 import { toCalendarDate } from '@sampan/domain/time/hongKongTime';
 
 type With<Record, Key extends keyof Record> = Pick<Record, Key> & Partial<Record>;
@@ -31,6 +32,7 @@ export function buildCustomer(fields: With<Customer, 'id' | 'name' | 'ownerId'>)
     ...createBlankCustomerFields(fields.ownerId),
     ...EMPTY_FOLLOW_UP_SUMMARY,
     importedContactAt: null,
+    ownershipHistory: [],
     viewerIds: [fields.ownerId, ...(fields.collaboratorIds ?? [])],
     accessVersion: 1,
     ...fields,
@@ -94,7 +96,7 @@ export function buildScheduleEntry(
     customerId: null,
     location: null,
     reminderMinutes,
-    remindAt: reminderMinutes === null ? null : start - reminderMinutes * MINUTE_MS,
+    remindAt: getReminderTime({ start, reminderMinutes }),
     ...fields,
   };
 }

@@ -8,17 +8,17 @@ import {
   type EditContext,
 } from '../edits/definition';
 import { assertAllowed } from '../edits/rejection';
-import { assertActiveStaff, excludeOwner, planViewerChange } from '../edits/viewers';
+import { assertActiveStaff, excludeOwner } from '../edits/viewers';
 import { EMPTY_FOLLOW_UP_SUMMARY } from '../follow-ups/summary';
 import { idSchema } from '../records/base';
 import { deleteRecord, setRecord, updateRecord } from '../records/writes';
 import { isManager } from '../staff/policy';
 import { MAX_STAFF_LIST_LENGTH } from '../validation/fields';
+import { planAssignment } from './assignment';
+import type { Assignment } from './ownershipHistory';
 import { canManageCustomer } from './policy';
 import { requireEditableCustomer } from './requireEditableCustomer';
 import { customerFieldsSchema, type Customer } from './schema';
-
-type Assignment = Pick<Customer, 'ownerId' | 'collaboratorIds'>;
 
 export const createCustomer = defineEdit(
   z.strictObject({
@@ -46,6 +46,7 @@ export const createCustomer = defineEdit(
       ...EMPTY_FOLLOW_UP_SUMMARY,
       ...getCreationAudit(context),
       importedContactAt: null,
+      ownershipHistory: [],
       collaboratorIds,
       viewerIds,
       accessVersion: 1,
@@ -54,19 +55,20 @@ export const createCustomer = defineEdit(
   },
 );
 
-function planAssignment(context: EditContext, customer: Customer, changes: Partial<Assignment>) {
+/** Unlike a field edit, a deletion or reassignment must not reach the survivor of a merge. */
+function requireManageableCustomer(context: EditContext, recordId: string): Customer {
+  const customer = requireEditableCustomer(context, recordId);
+  assertAllowed(customer.id === recordId, 'customerMerged');
   assertAllowed(canManageCustomer(context.actor, customer), 'notAllowed');
-  const ownerId = changes.ownerId ?? customer.ownerId;
-  const collaboratorIds = excludeOwner(
-    changes.collaboratorIds ?? customer.collaboratorIds,
-    ownerId,
-  );
+  return customer;
+}
+
+function planReassignment(context: EditContext, recordId: string, changes: Partial<Assignment>) {
+  const customer = requireManageableCustomer(context, recordId);
+  const { ownerId = customer.ownerId, collaboratorIds = customer.collaboratorIds } = changes;
   const addedIds = collaboratorIds.filter((staffId) => !customer.viewerIds.includes(staffId));
   assertActiveStaff(context, ownerId === customer.ownerId ? addedIds : [ownerId, ...addedIds]);
-
-  const viewerIds = [ownerId, ...collaboratorIds];
-  const { access, revocationWrites } = planViewerChange(context, 'customers', customer, viewerIds);
-  return { fields: { ownerId, collaboratorIds, ...access }, revocationWrites };
+  return planAssignment(context, customer, { ownerId, collaboratorIds });
 }
 
 export const updateCustomer = defineEdit(
@@ -78,7 +80,7 @@ export const updateCustomer = defineEdit(
   ({ recordId, changes }, context) => {
     const customer = requireEditableCustomer(context, recordId);
     const isReassignment = changes.ownerId !== undefined || changes.collaboratorIds !== undefined;
-    const assignment = isReassignment ? planAssignment(context, customer, changes) : undefined;
+    const assignment = isReassignment ? planReassignment(context, recordId, changes) : undefined;
 
     const write = updateRecord('customers', customer.id, {
       ...changes,
@@ -95,8 +97,7 @@ export const updateCustomer = defineEdit(
 export const deleteCustomer = defineEdit(
   z.strictObject({ kind: z.literal('customer.delete'), recordId: idSchema }),
   ({ recordId }, context) => {
-    const customer = requireEditableCustomer(context, recordId);
-    assertAllowed(canManageCustomer(context.actor, customer), 'notAllowed');
+    const customer = requireManageableCustomer(context, recordId);
     const access = { viewerIds: customer.viewerIds, accessVersion: customer.accessVersion + 1 };
     return { writes: [deleteRecord('customers', customer, access)], isDirect: false };
   },

@@ -19,6 +19,7 @@ import {
   selectedIdSchema,
   staffIdListSchema,
 } from '../validation/fields';
+import { ownershipEventSchema } from './ownershipHistory';
 
 export const SOURCES = ['referral', 'website', 'event', 'social', 'walk-in', 'other'] as const;
 export const LEVELS = ['A', 'B', 'C', 'D'] as const;
@@ -46,6 +47,7 @@ export const customerSchema = z.object({
   importedContactAt: optionalInstantSchema,
   ownerId: z.string(),
   collaboratorIds: z.array(z.string()),
+  ownershipHistory: z.array(ownershipEventSchema).default([]),
 });
 
 /** The fields that a person enters. */

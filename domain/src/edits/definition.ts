@@ -7,7 +7,7 @@ import {
   type StoredRecord,
 } from '../records/collections';
 import type { RecordWrite } from '../records/writes';
-import type { Actor } from '../staff/policy';
+import { isManager, type Actor } from '../staff/policy';
 import { assertAllowed } from './rejection';
 
 export type RecordGetter = <Name extends CollectionName>(
@@ -52,6 +52,10 @@ export function requireRecord<Name extends CollectionName>(
 
 export function assertIdUnused(context: EditContext, collection: CollectionName, id: string): void {
   assertAllowed(context.getRecord(collection, id) === undefined, 'alreadyExists');
+}
+
+export function assertManager({ actor }: EditContext): void {
+  assertAllowed(isManager(actor), 'notAllowed');
 }
 
 export function getUpdateAudit({ actor, now }: Pick<EditContext, 'actor' | 'now'>) {

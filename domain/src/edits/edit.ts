@@ -9,6 +9,8 @@ import type { DocumentWrite } from '../records/writes';
 import { SCHEDULE_EDITS } from '../schedule/edits';
 import { SERVICE_RECORD_EDITS } from '../service-records/edits';
 import { STAFF_EDITS } from '../staff/edits';
+import { TEMPLATE_EDITS } from '../templates/edits';
+import { updateFirmSettings } from '../today/edits';
 import type { EditContext, EditDefinition, EditPlan } from './definition';
 import { assertAllowed, REJECTION_REASONS } from './rejection';
 
@@ -21,6 +23,8 @@ const EDIT_DEFINITIONS = [
   ...SERVICE_RECORD_EDITS,
   ...NOTICE_EDITS,
   ...STAFF_EDITS,
+  ...TEMPLATE_EDITS,
+  updateFirmSettings,
 ] as const;
 
 // discriminatedUnion takes a non-empty tuple, which Array.map does not produce.

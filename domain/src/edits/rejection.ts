@@ -2,6 +2,7 @@ export const REJECTION_REASONS = [
   'malformed',
   'notFound',
   'customerDeleted',
+  'customerMerged',
   'noAccess',
   'notAllowed',
   'alreadyExists',

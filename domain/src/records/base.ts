@@ -36,6 +36,8 @@ export const tombstoneSchema = z.object({
   viewerIds: accessShape.viewerIds.optional(),
   accessVersion: accessShape.accessVersion.optional(),
   customerId: z.string().optional(),
+  /** Set on a customer that was merged into another. */
+  mergedIntoId: z.string().optional(),
 });
 
 export type Tombstone = z.infer<typeof tombstoneSchema>;

@@ -1,4 +1,4 @@
-import { pickAccessFields, type AccessFields, type Tombstone } from './base';
+import type { Tombstone } from './base';
 import type { CollectionName, RecordOf, StoredRecord } from './collections';
 import { INCREMENT, SERVER_TIMESTAMP, type DocumentData } from './documentCodec';
 
@@ -45,11 +45,6 @@ export function updateRecord<Name extends CollectionName>(
   fields: Partial<RecordFields<Name>>,
 ): RecordWrite {
   return { operation: 'update', collection, id, fields };
-}
-
-/** Copies a parent's access fields to a child record or tombstone. */
-export function updateAccess(key: RecordKey, parent: AccessFields): RecordWrite {
-  return { operation: 'update', ...key, fields: { ...pickAccessFields(parent) } };
 }
 
 /** Replaces `record` with a tombstone that holds only `retainedFields`. */

@@ -34,7 +34,7 @@ export const scheduleEntrySchema = z.object({
   customerId: optionalStringSchema,
   location: optionalStringSchema,
   reminderMinutes: reminderMinutesSchema,
-  /** `start` minus `reminderMinutes`, stored so that due reminders can be queried. */
+  /** `start` minus `reminderMinutes`, until the server has sent the reminder. */
   remindAt: optionalInstantSchema,
 });
 

@@ -1,1 +1,78 @@
-export const SERVICE_RECORD_EDITS = [] as const;
+import * as z from 'zod';
+
+import { requireEditableCustomer } from '../customers/requireEditableCustomer';
+import {
+  assertIdUnused,
+  defineEdit,
+  getCreationAudit,
+  getUpdateAudit,
+  requireRecord,
+} from '../edits/definition';
+import { assertAllowed } from '../edits/rejection';
+import { assertActiveStaff } from '../edits/viewers';
+import { idSchema, pickAccessFields } from '../records/base';
+import { deleteRecord, setRecord, updateRecord } from '../records/writes';
+import { hasValidDates, isDueDateLocked } from './rules';
+import { serviceFieldsSchema } from './schema';
+
+const createService = defineEdit(
+  z.strictObject({
+    kind: z.literal('serviceRecord.create'),
+    recordId: idSchema,
+    customerId: idSchema,
+    fields: serviceFieldsSchema,
+  }),
+  ({ recordId, customerId, fields }, context) => {
+    const customer = requireEditableCustomer(context, customerId);
+    const isOwner = fields.ownerId === context.actor.id;
+    assertIdUnused(context, 'serviceRecords', recordId);
+    assertAllowed(hasValidDates(fields), 'dueBeforeStart');
+    if (!isOwner) assertActiveStaff(context, [fields.ownerId]);
+
+    const write = setRecord('serviceRecords', recordId, {
+      ...fields,
+      ...pickAccessFields(customer),
+      ...getCreationAudit(context),
+      customerId: customer.id,
+    });
+    return { writes: [write], isDirect: isOwner };
+  },
+);
+
+const updateService = defineEdit(
+  z.strictObject({
+    kind: z.literal('serviceRecord.update'),
+    recordId: idSchema,
+    changes: serviceFieldsSchema.partial(),
+  }),
+  ({ recordId, changes }, context) => {
+    const service = requireRecord(context, 'serviceRecords', recordId);
+    const customer = requireEditableCustomer(context, service.customerId);
+    const updated = { ...service, ...changes };
+    const staysLocked = isDueDateLocked(service) && isDueDateLocked(updated);
+    assertAllowed(!staysLocked || updated.dueDate === service.dueDate, 'dueDateLocked');
+    assertAllowed(hasValidDates(updated), 'dueBeforeStart');
+    if (updated.ownerId !== service.ownerId) assertActiveStaff(context, [updated.ownerId]);
+
+    const fields = { ...changes, ...pickAccessFields(customer), ...getUpdateAudit(context) };
+    return {
+      writes: [updateRecord('serviceRecords', recordId, fields)],
+      isDirect: service.ownerId === context.actor.id && changes.ownerId === undefined,
+    };
+  },
+);
+
+const deleteService = defineEdit(
+  z.strictObject({ kind: z.literal('serviceRecord.delete'), recordId: idSchema }),
+  ({ recordId }, context) => {
+    const service = requireRecord(context, 'serviceRecords', recordId);
+    const { customerId, ownerId } = service;
+    const access = pickAccessFields(requireEditableCustomer(context, customerId));
+    return {
+      writes: [deleteRecord('serviceRecords', service, { ...access, customerId })],
+      isDirect: ownerId === context.actor.id,
+    };
+  },
+);
+
+export const SERVICE_RECORD_EDITS = [createService, updateService, deleteService];

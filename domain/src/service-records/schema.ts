@@ -1,6 +1,13 @@
 import * as z from 'zod';
 
-import { accessShape, auditShape, optionalStringSchema, syncedShape } from '../records/base';
+import {
+  accessShape,
+  auditShape,
+  idSchema,
+  optionalStringSchema,
+  syncedShape,
+} from '../records/base';
+import { calendarDateSchema, createTextSchema, MAX_NOTE_LENGTH } from '../validation/fields';
 
 export const SERVICE_TYPES = [
   'gba-startup',
@@ -26,6 +33,18 @@ export const serviceRecordSchema = z.object({
   repeatsYearly: z.boolean(),
 });
 
+/** The fields that a person enters, other than the customer. */
+export const serviceFieldsSchema = z.strictObject({
+  ownerId: idSchema,
+  type: z.enum(SERVICE_TYPES),
+  status: z.enum(SERVICE_STATUSES),
+  startDate: calendarDateSchema,
+  dueDate: calendarDateSchema.nullable(),
+  notes: createTextSchema(MAX_NOTE_LENGTH),
+  repeatsYearly: z.boolean(),
+});
+
+export type ServiceFields = z.infer<typeof serviceFieldsSchema>;
 export type ServiceRecord = z.infer<typeof serviceRecordSchema>;
 export type ServiceType = ServiceRecord['type'];
 export type ServiceStatus = ServiceRecord['status'];

@@ -1,5 +1,10 @@
-import type { Customer, Level, Source } from '@sampan/domain/customers/schema';
-import { buildSearchKey, createSearchMatcher } from '@sampan/domain/search/searchTerms';
+import {
+  buildCustomerSearchKey,
+  matchesCustomerFilters,
+  type CustomerFilters,
+} from '@sampan/domain/customers/filters';
+import type { Customer } from '@sampan/domain/customers/schema';
+import { createSearchMatcher } from '@sampan/domain/search/searchTerms';
 import { useEffect, useMemo } from 'react';
 
 import { useTable } from './records';
@@ -8,22 +13,11 @@ import { compareStrings, createSortedListSelector, memoizeByIdentity } from './s
 
 export const CUSTOMER_SORT_ORDERS = ['newest', 'lastFollowUp', 'name'] as const;
 export type CustomerSortOrder = (typeof CUSTOMER_SORT_ORDERS)[number];
-export type CustomerScope = 'all' | 'responsible' | 'collaborating';
-
-export interface CustomerFilters {
-  scope: CustomerScope;
-  source: Source | null;
-  level: Level | null;
-  ownerId: string | null;
-}
 
 const INDEXING_DELAY_MS = 50;
 const INDEXING_SLICE_MS = 8;
 
-export const getCustomerSearchKey = memoizeByIdentity((customer: Customer) => {
-  const { name, otherName, company, email, phone, otherPhone } = customer;
-  return buildSearchKey([name, otherName, company, email, phone, otherPhone]);
-});
+export const getCustomerSearchKey = memoizeByIdentity(buildCustomerSearchKey);
 
 const getSearchKeys = memoizeByIdentity((customers: readonly Customer[]) =>
   customers.map(getCustomerSearchKey),
@@ -76,23 +70,15 @@ function useBackgroundIndexing(customers: readonly Customer[]): void {
 }
 
 export function useCustomerList(
-  { scope, source, level, ownerId }: CustomerFilters,
+  filters: CustomerFilters,
   sortOrder: CustomerSortOrder,
   query: string,
 ): readonly Customer[] {
   const actorId = useActor().id;
   const sortedCustomers = useSortedCustomers(sortOrder);
   const filteredCustomers = useMemo(
-    () =>
-      sortedCustomers.filter(
-        (customer) =>
-          (scope !== 'responsible' || customer.ownerId === actorId) &&
-          (scope !== 'collaborating' || customer.collaboratorIds.includes(actorId)) &&
-          (source === null || customer.source === source) &&
-          (level === null || customer.level === level) &&
-          (ownerId === null || customer.ownerId === ownerId),
-      ),
-    [sortedCustomers, actorId, scope, source, level, ownerId],
+    () => sortedCustomers.filter((customer) => matchesCustomerFilters(customer, filters, actorId)),
+    [sortedCustomers, filters, actorId],
   );
   useBackgroundIndexing(filteredCustomers);
   return useMemo(() => searchCustomers(filteredCustomers, query), [filteredCustomers, query]);

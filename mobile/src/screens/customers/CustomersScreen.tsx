@@ -1,3 +1,4 @@
+import type { CustomerFilters, CustomerScope } from '@sampan/domain/customers/filters';
 import { LEVELS, SOURCES, type Customer } from '@sampan/domain/customers/schema';
 import { isManager } from '@sampan/domain/staff/policy';
 import { useState } from 'react';
@@ -12,12 +13,7 @@ import { SearchBar } from '../../components/SearchBar';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { StateView } from '../../components/StateView';
 import { useAppNavigation } from '../../navigation/routeTypes';
-import {
-  useCustomerList,
-  type CustomerFilters,
-  type CustomerScope,
-  type CustomerSortOrder,
-} from '../../store/customers';
+import { useCustomerList, type CustomerSortOrder } from '../../store/customers';
 import { useCoverage } from '../../store/records';
 import { useActor } from '../../store/session/hooks';
 import { ListEmptyState } from '../shared/recordStates';
