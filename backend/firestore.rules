@@ -181,7 +181,7 @@ service cloud.firestore {
           'viewerIds': [request.auth.uid], 'accessVersion': 1,
           'stage': 'new', 'stageChosenAt': null, 'lastFollowUpId': null, 'lastFollowUpAt': null,
           'lastNoteLine': null, 'lastReachedAt': null, 'nextActionAt': null, 'nextActionBy': null,
-          'importedContactAt': null
+          'importedContactAt': null, 'ownershipHistory': []
         };
         return isScopedCreation(data, getPlainKeys().concat(initialFields.keys()))
           && data.diff(initialFields).changedKeys().size() == 0;
@@ -256,15 +256,100 @@ service cloud.firestore {
     }
 
     match /serviceRecords/{serviceId} {
+      function getPlainKeys() {
+        return ['type', 'status', 'startDate', 'dueDate', 'notes', 'repeatsYearly'];
+      }
+
+      // timestamp.date fails for a day that does not exist.
+      function isCalendarDate(value) {
+        return value.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}')
+          && timestamp.date(int(value[0:4]), int(value[5:7]), int(value[8:10])).day() == int(value[8:10]);
+      }
+
+      function hasValidPlainFields(data) {
+        return data.type in ['gba-startup', 'company-secretarial', 'hr', 'legal', 'other']
+          && data.status in ['pending', 'in_progress', 'completed', 'cancelled']
+          && isText(data.notes, 2000) && data.repeatsYearly is bool
+          && isCalendarDate(data.startDate)
+          && (data.dueDate == null || (isCalendarDate(data.dueDate) && data.dueDate >= data.startDate));
+      }
+
+      function keepsLockedDueDate(data) {
+        return resource.data.status != 'completed' || data.status != 'completed'
+          || data.dueDate == resource.data.dueDate;
+      }
+
+      function isAllowedServiceChange(data) {
+        return data.deleted == true
+          ? isChildTombstone(data)
+          : isChildUpdate(data, getPlainKeys()) && hasValidPlainFields(data) && keepsLockedDueDate(data);
+      }
+
       allow read: if canReadScopedRecord();
+      allow create: if isCaller(request.resource.data.ownerId) && canWriteChild(request.resource.data)
+        && isScopedCreation(request.resource.data, getPlainKeys().concat(['customerId', 'ownerId']))
+        && hasValidPlainFields(request.resource.data);
+      allow update: if isCaller(resource.data.ownerId) && canWriteChild(request.resource.data)
+        && isAllowedServiceChange(request.resource.data);
     }
 
     match /scheduleEntries/{entryId} {
+      function getPlainKeys() {
+        return ['title', 'start', 'end', 'allDay', 'customerId', 'location', 'reminderMinutes', 'remindAt'];
+      }
+
+      // The server writes an entry that has participants, because it has to notify them.
+      function isPrivateToCaller(data) {
+        return isActiveStaff() && isCaller(data.ownerId) && data.participantIds == []
+          && data.viewerIds == [request.auth.uid];
+      }
+
+      // 16:00 UTC is midnight in Hong Kong.
+      function spansWholeDays(data) {
+        return data.start.time() == duration.time(16, 0, 0, 0)
+          && data.end.time() == duration.time(15, 59, 0, 0);
+      }
+
+      function hasValidPlainFields(data) {
+        return isName(data.title) && isOptionalText(data.location, 200)
+          && isInstant(data.start) && isInstant(data.end) && data.end >= data.start
+          && (data.allDay == false || (data.allDay == true && spansWholeDays(data)));
+      }
+
+      function hasValidReminder(data) {
+        return data.reminderMinutes == null
+          ? data.remindAt == null
+          : data.reminderMinutes in [0, 15, 30, 60, 1440]
+            && data.remindAt == data.start - duration.value(data.reminderMinutes, 'm');
+      }
+
+      function hasValidLink(data) {
+        return data.customerId == null || canEditCustomer(getCustomer(data.customerId));
+      }
+
+      function isAllowedEntryChange(data) {
+        return data.deleted == true
+          ? isTombstone(data, []) && !getChangedKeys().hasAny(['viewerIds', 'accessVersion'])
+          : isScopedUpdate(data, getPlainKeys()) && hasValidPlainFields(data)
+            && (!getChangedKeys().hasAny(['start', 'reminderMinutes', 'remindAt']) || hasValidReminder(data))
+            && (data.customerId == resource.data.customerId || hasValidLink(data));
+      }
+
+      function isNewEntry(data) {
+        return isScopedCreation(data, getPlainKeys().concat(['ownerId', 'participantIds']))
+          && data.accessVersion == 1
+          && hasValidPlainFields(data) && hasValidReminder(data) && hasValidLink(data);
+      }
+
       allow read: if canReadScopedRecord();
+      allow create: if isPrivateToCaller(request.resource.data) && isNewEntry(request.resource.data);
+      allow update: if isPrivateToCaller(resource.data) && isAllowedEntryChange(request.resource.data);
     }
 
     match /notices/{noticeId} {
       allow read: if isActiveStaff() && isViewer(resource.data);
+      allow update: if isActiveStaff() && isViewer(resource.data) && resource.data.deleted == false
+        && isUpdateOf(['readAt']) && isRecent(request.resource.data.readAt);
     }
 
     match /revocations/{revocationId} {

@@ -1,7 +1,5 @@
 import type { BuildOptions } from 'esbuild';
 
-import backendPackage from '../package.json';
-
 /** Inlines the domain workspace, which a deployment could not install from the registry. */
 export function getBundleOptions(entryPoint: string, outputFile: string): BuildOptions {
   return {
@@ -11,6 +9,6 @@ export function getBundleOptions(entryPoint: string, outputFile: string): BuildO
     platform: 'node',
     target: 'node20',
     sourcemap: true,
-    external: Object.keys(backendPackage.dependencies),
+    external: ['firebase-admin', 'firebase-functions'],
   };
 }

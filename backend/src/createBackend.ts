@@ -8,12 +8,13 @@ import {
   toScheduledFunction,
   toTriggerFunction,
 } from './common/cloudFunctions';
-import type { BackendContext, BackendModule } from './common/module';
+import type { BackendModule } from './common/module';
 import { submitEdit } from './modules/edits/submitEdit';
+import type { NoticesContext } from './modules/notices';
 import { createStaffModule } from './modules/staff';
 import { createRecordModules } from './recordModules';
 
-export interface BackendDependencies extends BackendContext {
+export interface BackendDependencies extends NoticesContext {
   auth: Auth;
 }
 

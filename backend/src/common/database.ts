@@ -26,9 +26,18 @@ export const BATCH_SIZE = 200;
 export async function runInBatches(
   database: Database,
   processBatch: (transaction: Transaction) => Promise<number>,
+  batchSize = BATCH_SIZE,
 ): Promise<void> {
   let documentCount: number;
   do {
     documentCount = await database.runTransaction(processBatch);
-  } while (documentCount >= BATCH_SIZE);
+  } while (documentCount >= batchSize);
+}
+
+export function deleteDocuments(database: Database, query: QuerySpec): Promise<void> {
+  return runInBatches(database, async (transaction) => {
+    const documents = await transaction.queryDocuments({ ...query, limit: BATCH_SIZE });
+    for (const { id } of documents) transaction.deleteDocument(`${query.collection}/${String(id)}`);
+    return documents.length;
+  });
 }

@@ -1,8 +1,31 @@
-import { defineTrigger, type BackendContext, type BackendModule } from '../../common/module';
-import { reconcileChildren } from './reconcileChildren';
+import { mergeCustomersContract, planMerge } from '@sampan/domain/merge/mergeCustomers';
 
-export function createCustomersModule({ database }: BackendContext): BackendModule {
+import {
+  defineHandler,
+  defineTrigger,
+  type BackendContext,
+  type BackendModule,
+} from '../../common/module';
+import { applyEdit } from '../edits/applyEdit';
+import { notifyAssignedStaff } from '../notices/editNotices';
+import { reconcileChildren } from './reconcileChildren';
+import { transferOpenServices } from './transferOpenServices';
+
+export function createCustomersModule({ database, getCurrentTime }: BackendContext): BackendModule {
   return {
+    editEffects: [transferOpenServices],
+    callables: [
+      defineHandler(mergeCustomersContract, async (request, actor) => {
+        await database.runTransaction((transaction) =>
+          applyEdit(
+            { transaction, actor, now: getCurrentTime() },
+            (context) => planMerge(request, context),
+            [notifyAssignedStaff],
+          ),
+        );
+        return null;
+      }),
+    ],
     triggers: [
       defineTrigger({
         name: 'reconcileCustomerChildren',

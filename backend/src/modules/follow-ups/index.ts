@@ -16,6 +16,8 @@ export function createFollowUpsModule({ database }: BackendContext): BackendModu
         collection: 'followUps',
         event: 'written',
         async handle({ before, after }) {
+          // A restore recreates every follow-up, and then updates the summary once by itself.
+          if (!before && after.revision > 1) return;
           // A change of viewers rewrites every follow-up of a customer without affecting its summary.
           if (isSameSummary(getSummaryContribution(before), getSummaryContribution(after))) return;
           if (after.customerId) await updateSummary(database, after.customerId);

@@ -6,19 +6,26 @@ import { updateRecord } from '@sampan/domain/records/writes';
 import type { Database, DocumentReader } from '../../common/database';
 import { getRecord, queryLiveRecords, writeRecords } from '../../common/records';
 
-/** At most three follow-ups determine a summary. Tombstones lack the ordered fields. */
-async function queryDeterminingFollowUps(reader: DocumentReader, customerId: string) {
-  const queryLatest = (field: string, ...filters: QueryFilter[]) =>
-    queryLiveRecords(reader, 'followUps', {
-      filters: [['customerId', '==', customerId], ...filters],
-      orderBy: [[field, 'desc']],
-      limit: 1,
-    });
+/** Resolves to at most one follow-up. Tombstones lack `field`, so they never match. */
+export function queryLatestFollowUp(
+  reader: DocumentReader,
+  customerId: string,
+  field: 'occurredAt' | 'stageChosenAt',
+  ...filters: QueryFilter[]
+) {
+  return queryLiveRecords(reader, 'followUps', {
+    filters: [['customerId', '==', customerId], ...filters],
+    orderBy: [[field, 'desc']],
+    limit: 1,
+  });
+}
 
+/** At most three follow-ups determine a summary, however many the customer has. */
+async function queryDeterminingFollowUps(reader: DocumentReader, customerId: string) {
   const results = await Promise.all([
-    queryLatest('occurredAt'),
-    queryLatest('occurredAt', ['outcome', '==', 'reached']),
-    queryLatest('stageChosenAt'),
+    queryLatestFollowUp(reader, customerId, 'occurredAt'),
+    queryLatestFollowUp(reader, customerId, 'occurredAt', ['outcome', '==', 'reached']),
+    queryLatestFollowUp(reader, customerId, 'stageChosenAt'),
   ]);
   return results.flat();
 }

@@ -1,0 +1,30 @@
+import { NOTICE_RETENTION_DAYS } from '@sampan/domain/notices/schema';
+import { deleteRecord } from '@sampan/domain/records/writes';
+import { DAY_MS } from '@sampan/domain/time/durations';
+
+import { BATCH_SIZE, deleteDocuments, runInBatches, type Database } from '../../common/database';
+import type { BackendContext } from '../../common/module';
+import { queryLiveRecords, writeRecords } from '../../common/records';
+
+/** Devices drop these by age, so no tombstone is needed. */
+export function removeExpiredNotices({ database, getCurrentTime }: BackendContext): Promise<void> {
+  const oldestKept = getCurrentTime() - NOTICE_RETENTION_DAYS * DAY_MS;
+  return deleteDocuments(database, {
+    collection: 'notices',
+    filters: [['createdAt', '<', oldestKept]],
+  });
+}
+
+export function removeNoticesAbout(database: Database, subjectId: string): Promise<void> {
+  return runInBatches(database, async (transaction) => {
+    const notices = await queryLiveRecords(transaction, 'notices', {
+      filters: [['subjectIds', 'array-contains', subjectId]],
+      limit: BATCH_SIZE,
+    });
+    writeRecords(
+      transaction,
+      notices.map((notice) => deleteRecord('notices', notice, { viewerIds: notice.viewerIds })),
+    );
+    return notices.length;
+  });
+}
