@@ -1,3 +1,4 @@
+import { FUNCTIONS_REGION } from '@sampan/domain/api/callable';
 import type { FirebaseClient } from '@sampan/mobile/src/services/firebase/client';
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
@@ -14,4 +15,5 @@ export function connectEmulators(client: FirebaseClient, host: string, ports: Po
   connectFirestoreEmulator(client.streamingFirestore, host, ports.firestore);
   connectRestFirestoreEmulator(client.restFirestore, host, ports.firestore);
   connectFunctionsEmulator(client.functions, host, ports.functions);
+  client.functionsUrl = `http://${host}:${ports.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}`;
 }

@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -7,6 +8,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { layoutStyles, Row } from './Layout';
+import { ModalsHiddenContext } from './ModalFrame';
 
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 8000;
@@ -25,9 +27,11 @@ export function showToast(message: string, { tone = 'success', actions = [] }: T
     text1: message,
     props: { tone, actions },
     visibilityTime: needsReading ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    onShow() {
+      // iOS has no live regions.
+      if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+    },
   });
-  // iOS has no live regions.
-  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
 }
 
 function renderToast({ text1, props, isVisible, hide }: ToastConfigParams<Required<ToastOptions>>) {
@@ -63,6 +67,8 @@ const TOAST_CONFIG = { message: renderToast, success: () => null };
 
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
+  // A toast may name a customer, so none is shown over the lock.
+  if (useContext(ModalsHiddenContext)) return null;
   return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottom + BOTTOM_OFFSET} />;
 }
 
