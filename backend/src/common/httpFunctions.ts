@@ -1,6 +1,5 @@
 import { ACCOUNT_DISABLED, RequestRejectedError } from '@sampan/domain/api/callable';
 import {
-  DEFAULT_TRANSFER_TIMEOUT_SECONDS,
   getSizeRejection,
   REQUEST_PARAMETER,
   type DownloadContract,
@@ -30,6 +29,7 @@ export interface Attachment {
   content: Buffer;
 }
 
+const DEFAULT_TIMEOUT_SECONDS = 120;
 /** Each request holds a whole file in memory, so an instance takes fewer than the default 80. */
 const MAX_CONCURRENT_REQUESTS = 8;
 
@@ -84,7 +84,7 @@ function createHttpFunction<Request extends z.ZodType>(
 ): HttpsFunction {
   const options = {
     ...FUNCTION_OPTIONS,
-    timeoutSeconds: contract.timeoutSeconds ?? DEFAULT_TRANSFER_TIMEOUT_SECONDS,
+    timeoutSeconds: contract.timeoutSeconds ?? DEFAULT_TIMEOUT_SECONDS,
     concurrency: MAX_CONCURRENT_REQUESTS,
     // The credential is a header that a page must add itself, so any origin is safe.
     cors: true,

@@ -4,7 +4,6 @@ import type { CallableContract } from './callable';
 
 /** The query parameter that carries a transfer's request as JSON. A URL holds about 8 KB. */
 export const REQUEST_PARAMETER = 'request';
-export const DEFAULT_TRANSFER_TIMEOUT_SECONDS = 120;
 /** Any other type would make the runtime parse the body before the function sees it. */
 export const UPLOAD_CONTENT_TYPE = 'application/octet-stream';
 

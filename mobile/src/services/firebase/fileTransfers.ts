@@ -1,6 +1,5 @@
 import { RequestRejectedError } from '@sampan/domain/api/callable';
 import {
-  DEFAULT_TRANSFER_TIMEOUT_SECONDS,
   getSizeRejection,
   getTransferPath,
   rejectionBodySchema,
@@ -29,6 +28,8 @@ export interface TransferOptions {
   onProgress: (fraction: number) => void;
 }
 
+/** The same as the idle timeout of both phones' native HTTP clients. */
+const IDLE_TIMEOUT_MS = 60 * SECOND_MS;
 const TOO_MANY_REQUESTS = 429;
 
 async function getIdToken({ auth }: FirebaseClient): Promise<string> {
@@ -53,11 +54,10 @@ async function runTransfer<Request extends z.ZodType>(
   { signal, onProgress }: TransferOptions,
   transport: (request: TransferRequest) => Promise<TransferResponse>,
 ): Promise<string> {
-  const timeoutMs = (contract.timeoutSeconds ?? DEFAULT_TRANSFER_TIMEOUT_SECONDS) * SECOND_MS;
   const controller = new AbortController();
   const abort = () => controller.abort();
   signal.addEventListener('abort', abort);
-  let timer = setTimeout(abort, timeoutMs);
+  let timer = setTimeout(abort, IDLE_TIMEOUT_MS);
 
   // A cancelled Android download can leave its promise pending, and a token refresh has no signal.
   const aborted = new Promise<never>((_resolve, reject) => {
@@ -73,7 +73,7 @@ async function runTransfer<Request extends z.ZodType>(
       onProgress: (transferredBytes, totalBytes) => {
         if (controller.signal.aborted) return;
         clearTimeout(timer);
-        timer = setTimeout(abort, timeoutMs);
+        timer = setTimeout(abort, IDLE_TIMEOUT_MS);
         if (totalBytes > 0) onProgress(transferredBytes / totalBytes);
       },
     });
