@@ -3,8 +3,8 @@ import { parseArgs } from 'node:util';
 import { RequestRejectedError } from '@sampan/domain/api/callable';
 import { newStaffSchema } from '@sampan/domain/staff/api';
 
-import { createProjectContext } from '../src/common/projectContext';
 import { createFirstAdministrator } from '../src/modules/staff/firstAdministrator';
+import { connectToProject } from './connectToProject';
 import { runCommand } from './runCommand';
 
 const USAGE = 'Usage: npm run setup -- --email ADDRESS --name NAME [--locale zh-Hant|en]';
@@ -20,7 +20,7 @@ runCommand(async () => {
   if (!email || !name) throw new Error(USAGE);
 
   const profile = newStaffSchema.omit({ role: true }).parse({ email, displayName: name, locale });
-  const context = createProjectContext();
+  const context = connectToProject();
   try {
     await createFirstAdministrator(context, profile);
   } catch (error) {

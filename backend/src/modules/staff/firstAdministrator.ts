@@ -2,7 +2,7 @@ import { RequestRejectedError } from '@sampan/domain/api/callable';
 import type { NewStaff } from '@sampan/domain/staff/api';
 
 import { queryLiveRecords } from '../../common/records';
-import { createAuthAccount, reserveStaffDocument, type StaffContext } from './staffAccount';
+import { ensureAuthAccount, reserveStaffDocument, type StaffContext } from './staffAccount';
 
 /** Rejects with `staffExists` once the project has staff, unless it resumes its own failed run. */
 export async function createFirstAdministrator(
@@ -17,5 +17,6 @@ export async function createFirstAdministrator(
     }
     return reserveStaffDocument(transaction, administrator, getCurrentTime());
   });
-  await createAuthAccount(auth, staffId, administrator);
+  const existingAccount = await ensureAuthAccount(auth, staffId, administrator);
+  if (existingAccount) throw new RequestRejectedError('staffExists');
 }

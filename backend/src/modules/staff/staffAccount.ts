@@ -3,7 +3,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { RequestRejectedError } from '@sampan/domain/api/callable';
 import { setRecord } from '@sampan/domain/records/writes';
 import type { NewStaff } from '@sampan/domain/staff/api';
-import type { Auth } from 'firebase-admin/auth';
+import type { Auth, UserRecord } from 'firebase-admin/auth';
 
 import type { Transaction } from '../../common/database';
 import type { BackendContext } from '../../common/module';
@@ -14,7 +14,7 @@ export interface StaffContext extends BackendContext {
 }
 
 /** Never shown to anyone. The prefix satisfies a policy that requires each character class. */
-export function generateUnusablePassword(): string {
+function generateUnusablePassword(): string {
   return `aA1!${randomBytes(24).toString('base64url')}`;
 }
 
@@ -39,15 +39,18 @@ export async function reserveStaffDocument(
   return staffId;
 }
 
-/** Creates the Auth account of a reserved staff document. The role claim marks it as complete. */
-export async function createAuthAccount(
+/**
+ * Creates whatever the Auth account of a staff document still lacks. Resolves to the account if it
+ * was already complete, which its role claim marks.
+ */
+export async function ensureAuthAccount(
   auth: Auth,
   staffId: string,
   { email, displayName, role }: NewStaff,
-): Promise<void> {
+): Promise<UserRecord | undefined> {
   const { users } = await auth.getUsers([{ uid: staffId }, { email }]);
   const ownAccount = users.find(({ uid }) => uid === staffId);
-  if (ownAccount?.customClaims?.role) throw new RequestRejectedError('staffExists');
+  if (ownAccount?.customClaims?.role) return ownAccount;
 
   if (!ownAccount) {
     // Anyone with the API key can register an address beforehand. That account must get no role.
@@ -56,9 +59,10 @@ export async function createAuthAccount(
     await auth.createUser({ uid: staffId, email, displayName, password });
   }
   await auth.setCustomUserClaims(staffId, { role });
+  return undefined;
 }
 
-/** Safe to repeat after a failure at any step. */
+/** Safe to repeat after a failure at any step, until the invited person first signs in. */
 export async function createStaffAccount(
   { auth, database, getCurrentTime }: StaffContext,
   newStaff: NewStaff,
@@ -66,6 +70,7 @@ export async function createStaffAccount(
   const staffId = await database.runTransaction((transaction) =>
     reserveStaffDocument(transaction, newStaff, getCurrentTime()),
   );
-  await createAuthAccount(auth, staffId, newStaff);
+  const existingAccount = await ensureAuthAccount(auth, staffId, newStaff);
+  if (existingAccount?.metadata.lastSignInTime) throw new RequestRejectedError('staffExists');
   return staffId;
 }
