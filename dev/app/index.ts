@@ -2,6 +2,7 @@ import { createApp } from '@sampan/mobile/App';
 import { createAppServices } from '@sampan/mobile/src/services/appServices';
 import { registerRootComponent } from 'expo';
 
+import { findBiometricStandIn } from './biometricStandIn';
 import { connectEmulators, EMULATOR_SETTINGS } from './connectEmulators';
 import { getServerAddress } from './serverAddress';
 
@@ -9,4 +10,6 @@ const { host, ports } = getServerAddress();
 const services = createAppServices(EMULATOR_SETTINGS);
 connectEmulators(services.firebase, host, ports);
 
-registerRootComponent(createApp(services));
+const biometrics = findBiometricStandIn() ?? services.biometrics;
+
+registerRootComponent(createApp({ ...services, biometrics }));

@@ -1,4 +1,5 @@
 import type { FirebaseSettings } from '../config/environment';
+import { deviceBiometrics, type Biometrics } from './device/biometrics';
 import { createDeviceStorage } from './device/storage';
 import { createFirebaseClient, type FirebaseClient } from './firebase/client';
 import { createAuthPersistence } from './firebase/persistence';
@@ -8,11 +9,13 @@ import type { KeyValueStorage } from './sync/ports';
 export interface AppServices {
   firebase: FirebaseClient;
   storage: KeyValueStorage;
+  biometrics: Biometrics;
 }
 
 export function createAppServices(settings: FirebaseSettings): AppServices {
   return {
     firebase: createFirebaseClient(settings, createAuthPersistence()),
     storage: createDeviceStorage(),
+    biometrics: deviceBiometrics,
   };
 }

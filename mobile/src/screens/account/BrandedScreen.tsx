@@ -9,8 +9,10 @@ import { Column } from '../../components/Layout';
 import { spacing } from '../../config/theme';
 import { LanguageSwitch } from './LanguageSwitch';
 
+type BrandedScreenProps = PropsWithChildren<{ title?: string; message?: string }>;
+
 /** The layout of the screens that are shown before sign-in. */
-export function BrandedScreen({ children }: PropsWithChildren) {
+export function BrandedScreen({ title, message, children }: BrandedScreenProps) {
   const { t } = useTranslation();
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
@@ -21,7 +23,17 @@ export function BrandedScreen({ children }: PropsWithChildren) {
         </AppText>
         <AppText tone="muted">{t('common.tagline')}</AppText>
       </Column>
-      <Card>{children}</Card>
+      <Card>
+        {title !== undefined && (
+          <Column gap="xs">
+            <AppText role="heading" aria-level={2} variant="name">
+              {title}
+            </AppText>
+            {message !== undefined && <AppText tone="secondary">{message}</AppText>}
+          </Column>
+        )}
+        {children}
+      </Card>
       <LanguageSwitch />
     </ScrollView>
   );

@@ -6,6 +6,7 @@ import { ScrollScreen } from '../../components/ScrollScreen';
 import { getMenuGroups } from '../../navigation/menuGroups';
 import { useAppNavigation } from '../../navigation/routeTypes';
 import { useActor } from '../../store/session/hooks';
+import { BiometricSwitch } from './BiometricSwitch';
 import { LanguageSwitch } from './LanguageSwitch';
 import { ProfileCard } from './ProfileCard';
 import { SignOutButton } from './SignOutButton';
@@ -21,6 +22,9 @@ export function MeScreen() {
       <Section title={t('account.language')}>
         <LanguageSwitch />
       </Section>
+      <DividedCard>
+        <BiometricSwitch />
+      </DividedCard>
       {menuGroups.map(({ title, items }) => (
         <Section key={title} title={title}>
           <DividedCard>

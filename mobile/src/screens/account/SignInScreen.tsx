@@ -1,43 +1,38 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { currentPasswordSchema } from '@sampan/domain/staff/password';
 import { emailSchema } from '@sampan/domain/validation/fields';
-import { encodeValidationMessage } from '@sampan/domain/validation/messages';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import * as z from 'zod';
+import { useStore } from 'zustand';
 
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { useSessionController } from '../../store/session/hooks';
-import type { SignInFailure } from '../../store/session/SessionController';
 import { EMAIL_INPUT_PROPS, FormTextField } from '../shared/formFields';
-import { useAction } from '../shared/useAction';
 import { BrandedScreen } from './BrandedScreen';
 import { PasswordField } from './PasswordField';
+import { useAuthAction } from './useAuthAction';
 
-const signInSchema = z.object({
-  email: emailSchema,
-  password: z.string().min(1, encodeValidationMessage('required')),
-});
+const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
 
-export function SignInScreen() {
+export function SignInScreen({ onForgotPassword }: { onForgotPassword: (email: string) => void }) {
   const { t } = useTranslation();
   const controller = useSessionController();
   const signOutReason = useStore(controller.store, (state) =>
     state.status === 'signedOut' ? state.reason : undefined,
   );
-  const [failure, setFailure] = useState<SignInFailure | undefined>(signOutReason);
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, setFocus, getValues, formState } = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
   });
-  const signIn = useAction(
-    handleSubmit(async ({ email, password }) => {
-      setFailure(undefined);
-      setFailure(await controller.signIn(email, password));
-    }),
+  const signIn = useAuthAction(
+    handleSubmit(({ email, password }) => controller.signIn(email, password)),
   );
+  const errorMessage =
+    signOutReason && !formState.isSubmitted
+      ? t(`account.failures.${signOutReason}`)
+      : signIn.errorMessage;
 
   return (
     <BrandedScreen>
@@ -59,8 +54,13 @@ export function SignInScreen() {
         enterKeyHint="go"
         onSubmitEditing={() => signIn.run()}
       />
-      {failure && <Callout tone="danger" message={t(`account.signInFailures.${failure}`)} />}
+      {errorMessage !== undefined && <Callout tone="danger" message={errorMessage} />}
       <Button label={t('account.signIn')} isBusy={signIn.isBusy} onPress={signIn.run} />
+      <Button
+        variant="text"
+        label={t('account.link.forgot')}
+        onPress={() => onForgotPassword(getValues('email'))}
+      />
     </BrandedScreen>
   );
 }

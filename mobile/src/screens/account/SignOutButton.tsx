@@ -5,13 +5,14 @@ import { useConfirm } from '../../components/ConfirmProvider';
 import { useSessionController, useSyncState } from '../../store/session/hooks';
 import { useAction } from '../shared/useAction';
 
-export function SignOutButton() {
+/** Asks first when edits are waiting to be sent. */
+export function useSignOut() {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const controller = useSessionController();
   const unsentCount = useSyncState(({ pendingEntries }) => pendingEntries.length);
 
-  const signOut = useAction(async () => {
+  return useAction(async () => {
     const isConfirmed =
       unsentCount === 0 ||
       (await confirm({
@@ -22,7 +23,11 @@ export function SignOutButton() {
       }));
     if (isConfirmed) await controller.signOut();
   });
+}
 
+export function SignOutButton() {
+  const { t } = useTranslation();
+  const signOut = useSignOut();
   return (
     <Button
       variant="dangerTint"

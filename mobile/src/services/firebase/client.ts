@@ -10,6 +10,8 @@ import { getFunctions, type Functions } from 'firebase/functions';
 
 export interface FirebaseClient {
   auth: Auth;
+  /** Where `auth` keeps its credential between launches. */
+  persistence: Persistence;
   /** For listeners only. */
   streamingFirestore: Firestore;
   /**
@@ -18,6 +20,8 @@ export interface FirebaseClient {
    */
   restFirestore: RestFirestore;
   functions: Functions;
+  /** The base URL of the HTTP functions. The SDK does not expose the one that callables use. */
+  functionsUrl: string;
 }
 
 export function createFirebaseClient(
@@ -28,8 +32,10 @@ export function createFirebaseClient(
   const app = initializeApp(options, appName);
   return {
     auth: initializeAuth(app, { persistence }),
+    persistence,
     streamingFirestore: getFirestore(app),
     restFirestore: getRestFirestore(app),
     functions: getFunctions(app, FUNCTIONS_REGION),
+    functionsUrl: `https://${FUNCTIONS_REGION}-${options.projectId}.cloudfunctions.net`,
   };
 }

@@ -1,17 +1,21 @@
+import type { PasswordChange } from '@sampan/domain/staff/password';
 import { createStore } from 'zustand';
 
 import type { AppServices } from '../../services/appServices';
 import { acquireInstanceLock } from '../../services/device/instanceLock';
 import {
   clearCredential,
+  confirmPassword,
+  keepCredentialInMemory,
+  replacePassword,
   signInWithPassword,
-  type AuthFailure,
 } from '../../services/firebase/authentication';
 import { reportError } from '../../services/reportError';
 import type { AccountStatus, SessionEndReason } from '../../services/sync/ports';
 import { removeStoredReplica } from '../../services/sync/ReplicaStorage';
 import { readStoredJson } from '../../services/sync/storedJson';
 import { SerialExecutor } from '../../services/sync/timing';
+import { SessionLock } from './SessionLock';
 import {
   openUserSession,
   savedAccountSchema,
@@ -21,8 +25,6 @@ import {
 
 const ACCOUNT_KEY = 'device/account';
 
-export type SignInFailure = AuthFailure | SessionEndReason;
-
 export type SessionState =
   | { status: 'starting' | 'startFailed' | 'openInAnotherTab' }
   | { status: 'signedOut'; reason?: SessionEndReason }
@@ -31,23 +33,37 @@ export type SessionState =
 /** Opens and closes user sessions. Transitions run one at a time. */
 export class SessionController {
   readonly store = createStore<SessionState>(() => ({ status: 'starting' }));
+  readonly lock: SessionLock;
   private readonly executor = new SerialExecutor();
+  private hasInstanceLock = false;
 
-  constructor(private readonly services: AppServices) {}
+  constructor(private readonly services: AppServices) {
+    this.lock = new SessionLock({
+      ...services,
+      removeStoredCredential: () => keepCredentialInMemory(services.firebase),
+    });
+  }
 
   /** Restores the saved sign-in without waiting for the network. */
   start({ takeOver } = { takeOver: false }): Promise<void> {
     return this.runTransition(async () => {
       this.setState({ status: 'starting' });
-      const onReleaseRequested = () =>
-        this.runTransition(() => this.closeSession({ status: 'openInAnotherTab' }));
-      if (!(await acquireInstanceLock({ takeOver, onReleaseRequested }))) {
-        return this.setState({ status: 'openInAnotherTab' });
-      }
+      const onReleaseRequested = () => {
+        this.hasInstanceLock = false;
+        return this.runTransition(() => this.closeSession({ status: 'openInAnotherTab' }));
+      };
+      this.hasInstanceLock ||= await acquireInstanceLock({ takeOver, onReleaseRequested });
+      if (!this.hasInstanceLock) return this.setState({ status: 'openInAnotherTab' });
 
       const account = await readStoredJson(this.services.storage, ACCOUNT_KEY, savedAccountSchema);
-      if (account) await this.openSession(account);
-      else this.setState({ status: 'signedOut' });
+      if (!account) {
+        // The iOS keychain survives a reinstall, which the saved account does not.
+        this.discardCredential();
+        return this.setState({ status: 'signedOut' });
+      }
+      await this.lock.load();
+      if (this.lock.isAwaitingPassword) this.discardCredential();
+      await this.openSession(account);
     });
   }
 
@@ -55,14 +71,34 @@ export class SessionController {
     return this.runTransition(() => this.closeSession({ status: 'starting' }));
   }
 
-  /** Resolves to undefined on success. */
-  async signIn(email: string, password: string): Promise<SignInFailure | undefined> {
-    const result = await signInWithPassword(this.services.firebase, email, password);
-    if (result.status !== 'active') return result.status;
+  async signIn(email: string, password: string): Promise<void> {
+    const { profile, actor } = await signInWithPassword(this.services.firebase, email, password);
+    const account = savedAccountSchema.parse({ ...profile, role: actor.role });
+    await this.executor.run(async () => {
+      await this.lock.reset();
+      await this.lock.recordPasswordSignIn();
+      await this.saveAndOpenSession(account);
+    });
+  }
 
-    const account = savedAccountSchema.parse({ ...result.profile, role: result.actor.role });
-    await this.executor.run(() => this.saveAndOpenSession(account));
-    return undefined;
+  /** Signs the current person in again, which unlocks the session and leaves its screens open. */
+  async repeatSignIn(password: string): Promise<void> {
+    const session = this.getSession();
+    if (!session) throw new Error('repeatSignIn requires an open session');
+
+    await signInWithPassword(this.services.firebase, session.account.email, password);
+    await this.executor.run(async () => {
+      await this.lock.recordPasswordSignIn();
+      this.getSession()?.connect();
+    });
+  }
+
+  async changePassword({ currentPassword, newPassword }: PasswordChange): Promise<void> {
+    const { firebase } = this.services;
+    await confirmPassword(firebase, currentPassword);
+    // Before the request, because the server may apply it without the response arriving.
+    await this.lock.recordPasswordChange();
+    await replacePassword(firebase, newPassword);
   }
 
   /** Removes the replica and the credential. The queue stays for this person's next sign-in. */
@@ -70,7 +106,7 @@ export class SessionController {
     return this.runTransition(async () => {
       const session = this.getSession();
       if (!session) return;
-      const { storage, firebase } = this.services;
+      const { storage } = this.services;
 
       await Promise.all(
         [...session.signOutTasks].map((task) =>
@@ -80,10 +116,17 @@ export class SessionController {
       await this.closeSession({ status: 'starting' });
       await removeStoredReplica(storage, session.actor.id);
       await storage.removeItems([ACCOUNT_KEY]);
-      // Not awaited: Auth queues this behind its start-up, which can hang for a minute offline.
-      clearCredential(firebase).catch((error: unknown) => reportError('sign out', error));
+      await this.lock.reset();
+      this.discardCredential();
       this.setState({ status: 'signedOut', reason });
     });
+  }
+
+  /** Not awaited: Auth queues this behind its start-up, which can hang for a minute offline. */
+  private discardCredential(): void {
+    clearCredential(this.services.firebase).catch((error: unknown) =>
+      reportError('clear the credential', error),
+    );
   }
 
   private async handleAccountChange(account: SavedAccount, change: AccountStatus): Promise<void> {
@@ -106,6 +149,7 @@ export class SessionController {
       account,
       (change) => void this.handleAccountChange(account, change),
     );
+    if (!this.lock.isAwaitingPassword) session.connect();
     this.setState({ status: 'signedIn', session });
   }
 

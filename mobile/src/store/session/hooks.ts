@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { parseStoredJson } from '../../services/sync/storedJson';
 import type { SessionController } from './SessionController';
+import type { LockState } from './SessionLock';
 import type { SavedAccount, SessionSyncState, UserSession } from './userSession';
 
 export const SessionControllerContext = createContext<SessionController | null>(null);
@@ -14,6 +15,10 @@ export function useSessionController(): SessionController {
   const controller = useContext(SessionControllerContext);
   if (!controller) throw new Error('useSessionController requires its context provider');
   return controller;
+}
+
+export function useLockState(): LockState {
+  return useStore(useSessionController().lock.store);
 }
 
 export function useSession(): UserSession {

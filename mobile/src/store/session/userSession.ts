@@ -43,6 +43,8 @@ export interface UserSession {
   callFunction: FunctionCaller;
   /** Each runs once when the person signs out or is signed out. */
   signOutTasks: Set<() => Promise<void>>;
+  /** Starts syncing, which needs a credential. Later calls do nothing. */
+  connect(): void;
   close(): Promise<void>;
 }
 
@@ -71,7 +73,7 @@ export async function openUserSession(
     ...engine.getState(),
     lastRejectedEntries: [],
   }));
-  engine.start();
+  let isStarted = false;
   const unsubscribe = subscribeToReconnectSignals(() => engine.syncNow());
 
   return {
@@ -94,6 +96,12 @@ export async function openUserSession(
         if (isDisabled || error instanceof RemoteUnavailableError) engine.syncNow();
         throw error;
       }
+    },
+
+    connect() {
+      if (isStarted) return;
+      isStarted = true;
+      engine.start();
     },
 
     async close() {

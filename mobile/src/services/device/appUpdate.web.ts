@@ -1,0 +1,3 @@
+export function getUpdateAction(): () => Promise<void> {
+  return async () => window.location.reload();
+}
