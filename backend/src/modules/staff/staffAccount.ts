@@ -71,6 +71,6 @@ export async function createStaffAccount(
     reserveStaffDocument(transaction, newStaff, getCurrentTime()),
   );
   const existingAccount = await ensureAuthAccount(auth, staffId, newStaff);
-  if (existingAccount?.metadata.lastSignInTime) throw new RequestRejectedError('staffExists');
+  if (existingAccount?.metadata.lastRefreshTime) throw new RequestRejectedError('staffExists');
   return staffId;
 }
