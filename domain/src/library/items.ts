@@ -5,6 +5,10 @@ export function isVideo(item: LibraryItem): item is Video {
   return 'url' in item;
 }
 
+export function getItemTitle(item: LibraryItem): string {
+  return isVideo(item) ? item.title : item.name;
+}
+
 /** The document's name with the extension of its current file. */
 export function getDocumentFileName({
   name,
