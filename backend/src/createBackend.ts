@@ -9,17 +9,26 @@ import {
   toTriggerFunction,
 } from './common/cloudFunctions';
 import type { BackendModule } from './common/module';
+import { createAppVersionModule } from './modules/app-version';
 import { submitEdit } from './modules/edits/submitEdit';
 import type { NoticesContext } from './modules/notices';
+import { createLibraryModule } from './modules/library';
+import type { FileStore } from './modules/library/fileStore';
 import { createStaffModule } from './modules/staff';
 import { createRecordModules } from './recordModules';
 
 export interface BackendDependencies extends NoticesContext {
   auth: Auth;
+  fileStore: FileStore;
 }
 
 export function createModules(dependencies: BackendDependencies): BackendModule[] {
-  return [...createRecordModules(dependencies), createStaffModule(dependencies)];
+  return [
+    ...createRecordModules(dependencies),
+    createStaffModule(dependencies),
+    createAppVersionModule(dependencies),
+    createLibraryModule(dependencies),
+  ];
 }
 
 /** Returns every Cloud Function by its deployed name. */

@@ -1,4 +1,10 @@
+import { getStorage } from 'firebase-admin/storage';
+
 import { createProjectContext } from './common/projectContext';
 import { createBackend } from './createBackend';
+import { createBucketFileStore } from './modules/library/bucketFileStore';
 
-export = createBackend(createProjectContext());
+export = createBackend({
+  ...createProjectContext(),
+  fileStore: createBucketFileStore(() => getStorage().bucket()),
+});

@@ -62,3 +62,9 @@ export function buildContactUrl(
       return 'weixin://';
   }
 }
+
+/** The channels that can carry a template. None for a customer who has opted out of marketing. */
+export function listTemplateChannels(customer: Customer): ContactChannel[] {
+  const channels: ContactChannel[] = customer.noMarketingAt === null ? ['whatsapp', 'email'] : [];
+  return channels.filter((channel) => getContactAddress(customer, channel) !== null);
+}

@@ -72,11 +72,6 @@ export type CustomerFields = z.output<typeof customerFieldsSchema>;
 export type Source = Customer['source'];
 export type Level = Customer['level'];
 
-export function pickCustomerFields(customer: Customer): CustomerFields {
-  const fields = customerFieldsSchema.keyof().options;
-  return Object.fromEntries(fields.map((field) => [field, customer[field]])) as CustomerFields;
-}
-
 export function createBlankCustomerFields(ownerId: string): CustomerFields {
   return {
     name: '',

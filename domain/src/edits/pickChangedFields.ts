@@ -15,3 +15,12 @@ export function pickChangedFields<Fields extends object>(
 export function hasFields(fields: object): boolean {
   return Object.keys(fields).length > 0;
 }
+
+/** The fields of `record` that `schema` has, which are the initial values of that schema's form. */
+export function pickSchemaFields<Source, Field extends keyof Source>(
+  schema: { shape: Record<Field, unknown> },
+  record: Source,
+): Pick<Source, Field> {
+  const fields = Object.keys(schema.shape) as Field[];
+  return Object.fromEntries(fields.map((field) => [field, record[field]])) as Pick<Source, Field>;
+}

@@ -3,13 +3,9 @@ import * as z from 'zod';
 import { defineCallable } from '../api/callable';
 import { planAssignment } from '../customers/assignment';
 import { appendOwnershipEvents } from '../customers/ownershipHistory';
-import {
-  customerFieldsSchema,
-  pickCustomerFields,
-  type Customer,
-  type CustomerFields,
-} from '../customers/schema';
+import { customerFieldsSchema, type Customer, type CustomerFields } from '../customers/schema';
 import { getUpdateAudit, requireRecord, type EditContext } from '../edits/definition';
+import { pickSchemaFields } from '../edits/pickChangedFields';
 import { idSchema } from '../records/base';
 import { deleteRecord, updateRecord } from '../records/writes';
 
@@ -51,7 +47,7 @@ export function mergeFields(
       (survivor[field] === null || fieldsFromDuplicate.includes(field)),
   );
   const fields: CustomerFields = {
-    ...pickCustomerFields(survivor),
+    ...pickSchemaFields(customerFieldsSchema, survivor),
     ...Object.fromEntries(takenFields.map((field) => [field, duplicate[field]])),
   };
   const findUnchosen = (field: 'name' | 'phone') =>

@@ -49,8 +49,8 @@ const updateService = defineEdit(
     const service = requireRecord(context, 'serviceRecords', recordId);
     const customer = requireEditableCustomer(context, service.customerId);
     const updated = { ...service, ...changes };
-    const staysLocked = isDueDateLocked(service) && isDueDateLocked(updated);
-    assertAllowed(!staysLocked || updated.dueDate === service.dueDate, 'dueDateLocked');
+    const isLocked = isDueDateLocked(service.status, updated.status);
+    assertAllowed(!isLocked || updated.dueDate === service.dueDate, 'dueDateLocked');
     assertAllowed(hasValidDates(updated), 'dueBeforeStart');
     if (updated.ownerId !== service.ownerId) assertActiveStaff(context, [updated.ownerId]);
 

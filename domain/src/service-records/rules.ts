@@ -1,6 +1,11 @@
 import { addCalendarMonths } from '../time/calendar';
 import { countDaysBetween, type CalendarDate } from '../time/hongKongTime';
-import { isOpenService, type ServiceFields, type ServiceRecord } from './schema';
+import {
+  isOpenService,
+  type ServiceFields,
+  type ServiceRecord,
+  type ServiceStatus,
+} from './schema';
 
 const DUE_SOON_DAY_COUNT = 14;
 const MONTHS_PER_YEAR = 12;
@@ -14,8 +19,12 @@ export function hasValidDates({
   return dueDate === null || dueDate >= startDate;
 }
 
-export function isDueDateLocked({ status }: Pick<ServiceFields, 'status'>): boolean {
-  return status === 'completed';
+/** The edit that completes or reopens a service may still set its due date. */
+export function isDueDateLocked(
+  savedStatus: ServiceStatus | undefined,
+  newStatus: ServiceStatus,
+): boolean {
+  return savedStatus === 'completed' && newStatus === 'completed';
 }
 
 export function getDueState(service: ServiceRecord, today: CalendarDate): DueState | null {

@@ -30,17 +30,15 @@ function compareCalls(first: Call, second: Call): number {
   );
 }
 
-/** Whom `staffId` should call on `today`: by urgency, then level, then longest wait. */
+/** Which of `customers` to call on `today`: by urgency, then level, then longest wait. */
 export function buildCallList(
   customers: Iterable<Customer>,
-  staffId: string,
   today: CalendarDate,
   coldAfterDays: ColdAfterDays,
 ): Call[] {
   const startOfToday = getStartOfDay(today);
   const calls: Call[] = [];
   for (const customer of customers) {
-    if (!listCallerIds(customer).includes(staffId)) continue;
     const reason = getCallReason(customer, startOfToday, coldAfterDays);
     const waitingSince = customer.nextActionAt ?? getLastContactTime(customer);
     if (reason) calls.push({ customer, reason, waitingSince });

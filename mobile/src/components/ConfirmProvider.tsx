@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { createContext, useCallback, useContext, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,9 +18,33 @@ type OpenConfirmation = Confirmation & { resolve: (isConfirmed: boolean) => void
 
 const ConfirmContext = createContext<Confirm | null>(null);
 
+export function ConfirmDialog({
+  onAnswer,
+  ...confirmation
+}: Confirmation & { onAnswer: (isConfirmed: boolean) => void }) {
+  const { t } = useTranslation();
+  const {
+    title,
+    message,
+    confirmLabel,
+    cancelLabel = t('common.cancel'),
+    isDestructive,
+  } = confirmation;
+  return (
+    <Dialog title={title} message={message} onClose={() => onAnswer(false)}>
+      <Button fill variant="secondary" label={cancelLabel} onPress={() => onAnswer(false)} />
+      <Button
+        fill
+        variant={isDestructive ? 'danger' : 'primary'}
+        label={confirmLabel}
+        onPress={() => onAnswer(true)}
+      />
+    </Dialog>
+  );
+}
+
 /** Each sheet has its own provider, because iOS presents a second modal only from inside the first. */
 export function ConfirmProvider({ children }: PropsWithChildren) {
-  const { t } = useTranslation();
   const [request, setRequest] = useState<OpenConfirmation | null>(null);
   const confirm = useCallback<Confirm>(
     (confirmation) => new Promise((resolve) => setRequest({ ...confirmation, resolve })),
@@ -33,22 +58,7 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
   return (
     <ConfirmContext value={confirm}>
       {children}
-      {request && (
-        <Dialog title={request.title} message={request.message} onClose={() => closeWith(false)}>
-          <Button
-            fill
-            variant="secondary"
-            label={request.cancelLabel ?? t('common.cancel')}
-            onPress={() => closeWith(false)}
-          />
-          <Button
-            fill
-            variant={request.isDestructive ? 'danger' : 'primary'}
-            label={request.confirmLabel}
-            onPress={() => closeWith(true)}
-          />
-        </Dialog>
-      )}
+      {request && <ConfirmDialog {...request} onAnswer={closeWith} />}
     </ConfirmContext>
   );
 }
@@ -57,4 +67,14 @@ export function useConfirm(): Confirm {
   const confirm = useContext(ConfirmContext);
   if (!confirm) throw new Error('useConfirm requires a ConfirmProvider');
   return confirm;
+}
+
+export function getDiscardConfirmation(t: TFunction): Confirmation {
+  return {
+    title: t('common.discard.title'),
+    message: t('common.discard.message'),
+    confirmLabel: t('common.discard.confirm'),
+    cancelLabel: t('common.discard.cancel'),
+    isDestructive: true,
+  };
 }

@@ -19,6 +19,7 @@ import { Column, Row } from './Layout';
 import { createOptions } from './options';
 import { useToday } from './useToday';
 
+export const UPCOMING_DAY_OFFSETS = Array.from({ length: 15 }, (_, offset) => offset);
 const COMMON_TIMES = ['09:30', '11:00', '14:30', '16:00', '17:30'];
 
 interface DateFieldProps extends FieldProps {

@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,18 +14,21 @@ type FilterBarProps = PropsWithChildren<{
   resultSummary: string;
   /** Undefined while no filter is active. */
   onClear?: () => void;
+  /** Buttons that act on the listed records. */
+  actions?: ReactNode;
 }>;
 
-export function FilterBar({ resultSummary, onClear, children }: FilterBarProps) {
+export function FilterBar({ resultSummary, onClear, actions, children }: FilterBarProps) {
   const { t } = useTranslation();
   return (
     <View>
       <View style={chipRowStyle}>{children}</View>
-      <Row style={!onClear && styles.summary}>
+      <Row gap="none" style={!onClear && !actions && styles.summary}>
         <AppText aria-live="polite" variant="caption" tone="muted" style={layoutStyles.fill}>
           {resultSummary}
         </AppText>
         {onClear && <Button variant="text" label={t('common.clear')} onPress={onClear} />}
+        {actions}
       </Row>
     </View>
   );

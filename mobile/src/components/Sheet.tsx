@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../config/theme';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
-import { ConfirmProvider } from './ConfirmProvider';
+import { ConfirmDialog, ConfirmProvider, getDiscardConfirmation } from './ConfirmProvider';
 import { Column, layoutStyles, Row } from './Layout';
 import { ModalFrame } from './ModalFrame';
 import { ScreenFooter } from './ScrollScreen';
@@ -17,11 +17,17 @@ type SheetProps = PropsWithChildren<{
   onClose: () => void;
   /** Takes the full height, which a virtualized list needs. */
   isFullHeight?: boolean;
+  /** Makes closing ask first. */
+  hasUnsavedText?: boolean;
 }>;
 
-export function Sheet({ title, subtitle, onClose, isFullHeight, children }: SheetProps) {
+export function Sheet(props: SheetProps) {
+  const { title, subtitle, isFullHeight, hasUnsavedText, children } = props;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const [isAsking, setIsAsking] = useState(false);
+  const onClose = hasUnsavedText ? () => setIsAsking(true) : props.onClose;
+
   return (
     <ModalFrame
       label={title}
@@ -45,6 +51,12 @@ export function Sheet({ title, subtitle, onClose, isFullHeight, children }: Shee
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </Row>
         <ConfirmProvider>{children}</ConfirmProvider>
+        {isAsking && (
+          <ConfirmDialog
+            {...getDiscardConfirmation(t)}
+            onAnswer={(isConfirmed) => (isConfirmed ? props.onClose() : setIsAsking(false))}
+          />
+        )}
       </View>
     </ModalFrame>
   );

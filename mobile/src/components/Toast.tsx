@@ -15,9 +15,14 @@ const LONG_DURATION_MS = 8000;
 /** Clears the tab bar and a form's pinned Save button. */
 const BOTTOM_OFFSET = 72;
 
+export interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
 interface ToastOptions {
   tone?: 'success' | 'info' | 'danger';
-  actions?: { label: string; onPress: () => void }[];
+  actions?: ToastAction[];
 }
 
 export function showToast(message: string, { tone = 'success', actions = [] }: ToastOptions = {}) {

@@ -1,11 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { IconButton } from '../components/Button';
 import { Column, Row } from '../components/Layout';
-import { colors, MIN_TOUCH_SIZE, spacing } from '../config/theme';
+import { colors, spacing } from '../config/theme';
+import { BellButton } from '../screens/notices/BellButton';
 import { SyncBanner } from '../screens/sync/SyncBanner';
 import { useActor } from '../store/session/hooks';
 import { DrawerModal } from './DrawerModal';
@@ -14,10 +15,9 @@ interface AppHeaderProps {
   title: string;
   /** Replaces the menu button with Back. */
   onBack?: () => void;
-  action?: ReactNode;
 }
 
-export function AppHeader({ title, onBack, action }: AppHeaderProps) {
+export function AppHeader({ title, onBack }: AppHeaderProps) {
   const { t } = useTranslation();
   const { role } = useActor();
   const [isDrawerOpen, setIsDrawerOpen] = useState(false);
@@ -38,7 +38,7 @@ export function AppHeader({ title, onBack, action }: AppHeaderProps) {
             {t(`common.roles.${role}`)}
           </AppText>
         </Column>
-        <View style={styles.action}>{action}</View>
+        <BellButton />
       </Row>
       <SyncBanner />
       {isDrawerOpen && <DrawerModal onClose={() => setIsDrawerOpen(false)} />}
@@ -56,5 +56,4 @@ const styles = StyleSheet.create({
   },
   titles: { alignItems: 'center' },
   role: { textTransform: 'uppercase', letterSpacing: 0.5 },
-  action: { minWidth: MIN_TOUCH_SIZE },
 });

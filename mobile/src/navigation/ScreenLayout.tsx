@@ -1,14 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useContext, type PropsWithChildren, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { IsCoveredContext } from '../components/Cover';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { layoutStyles } from '../components/Layout';
 import { reportError } from '../services/reportError';
 
 /** A covered screen stays in the page. Hiding it keeps it out of the keyboard's tab order. */
 function HiddenWhenCovered({ children }: PropsWithChildren) {
-  const isCovered = !useIsFocused() && Platform.OS === 'web';
+  const isAppCovered = useContext(IsCoveredContext);
+  const isCovered = (!useIsFocused() || isAppCovered) && Platform.OS === 'web';
   return <View style={[layoutStyles.fill, isCovered && styles.hidden]}>{children}</View>;
 }
 

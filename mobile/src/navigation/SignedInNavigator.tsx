@@ -6,6 +6,9 @@ import { Platform } from 'react-native';
 
 import { ConfirmProvider } from '../components/ConfirmProvider';
 import { ProfileLocaleSync } from '../screens/account/ProfileLocaleSync';
+import { SavedFilesCleanup } from '../screens/library/SavedFilesCleanup';
+import { QuickLogModal } from '../screens/contact/QuickLogModal';
+import { NotificationScheduler } from '../screens/notices/NotificationScheduler';
 import { RejectionToasts } from '../screens/sync/RejectionToasts';
 import { useActor } from '../store/session/hooks';
 import { AppHeader } from './AppHeader';
@@ -62,8 +65,11 @@ export function SignedInNavigator() {
             />
           ))}
         </Stack.Navigator>
+        <QuickLogModal />
+        <NotificationScheduler />
         <RejectionToasts />
         <ProfileLocaleSync />
+        <SavedFilesCleanup />
       </ConfirmProvider>
     </AppNavigationContainer>
   );

@@ -21,8 +21,60 @@ const MENU_GROUPS = ['work', 'management', 'account'] as const;
 
 function listMenuItems(t: TFunction): MenuItem[] {
   return [
+    { route: 'Today', label: t('today.title'), icon: 'sunny', group: 'work' },
+    { route: 'Insights', label: t('insights.title'), icon: 'stats-chart', group: 'work' },
+    { route: 'Trash', label: t('trash.title'), icon: 'trash', group: 'work' },
+    {
+      route: 'HandOver',
+      label: t('handOver.title'),
+      icon: 'swap-horizontal',
+      group: 'management',
+      minimumRole: 'manager',
+    },
+    {
+      route: 'Duplicates',
+      label: t('merge.duplicates'),
+      icon: 'git-merge',
+      group: 'management',
+      minimumRole: 'manager',
+    },
+    {
+      route: 'Templates',
+      label: t('templates.title'),
+      icon: 'chatbox-ellipses',
+      group: 'management',
+      minimumRole: 'manager',
+    },
+    {
+      route: 'ColdRules',
+      label: t('today.coldRules'),
+      icon: 'snow',
+      group: 'management',
+      minimumRole: 'manager',
+    },
     { route: 'Sync', label: t('sync.title'), icon: 'sync', group: 'work' },
+    {
+      route: 'Categories',
+      label: t('library.categories.title'),
+      icon: 'pricetags',
+      group: 'management',
+      minimumRole: 'manager',
+    },
     { route: 'ProfileEdit', label: t('account.editProfile'), icon: 'person', group: 'account' },
+    {
+      route: 'NotificationSettings',
+      label: t('notices.settings'),
+      icon: 'notifications',
+      group: 'account',
+    },
+    { route: 'ChangePassword', label: t('account.changePassword'), icon: 'key', group: 'account' },
+    {
+      route: 'AppVersion',
+      label: t('appVersion.title'),
+      icon: 'phone-portrait',
+      group: 'management',
+      minimumRole: 'admin',
+    },
   ];
 }
 

@@ -5,13 +5,18 @@ import {
   type RouteProp,
 } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
+import type { CategoryKind } from '@sampan/domain/library/schema';
 import type { Role } from '@sampan/domain/staff/schema';
+import type { CallReason } from '@sampan/domain/today/callReason';
 import type { TFunction } from 'i18next';
 import type { ComponentType } from 'react';
 
 export type TabParams = {
   Customers: undefined;
   FollowUps: undefined;
+  Schedule: undefined;
+  Services: undefined;
+  Library: undefined;
   Me: undefined;
 };
 
@@ -22,7 +27,34 @@ export type ScreenParams = {
   FollowUpDetail: { followUpId: string };
   FollowUpCreate: { customerId?: string } | undefined;
   FollowUpEdit: { followUpId: string };
+  VideoDetail: { videoId: string };
+  VideoCreate: { categoryId?: string } | undefined;
+  VideoEdit: { videoId: string };
+  DocumentDetail: { documentId: string };
+  DocumentCreate: { categoryId?: string } | undefined;
+  DocumentEdit: { documentId: string };
+  Categories: { kind?: CategoryKind } | undefined;
   ProfileEdit: undefined;
+  ChangePassword: undefined;
+  AppVersion: undefined;
+  UseTemplate: { customerId: string };
+  Today: { reason?: CallReason } | undefined;
+  ScheduleCreate: { customerId?: string; date?: string; purpose?: 'nextAction' } | undefined;
+  ScheduleEntry: { entryId: string };
+  ServiceDetail: { serviceId: string };
+  ServiceCreate: { customerId?: string } | undefined;
+  ServiceEdit: { serviceId: string };
+  Notices: undefined;
+  NotificationSettings: undefined;
+  Insights: undefined;
+  InsightRecords: undefined;
+  Trash: undefined;
+  HandOver: { fromStaffId?: string; source?: 'selection' } | undefined;
+  Duplicates: undefined;
+  Merge: { survivorId: string; duplicateId: string };
+  Templates: undefined;
+  TemplateForm: { templateId?: string } | undefined;
+  ColdRules: undefined;
   Sync: undefined;
 };
 

@@ -1,3 +1,5 @@
+import { clearTimeout, setTimeout } from 'node:timers';
+
 import { formatNotice } from '@sampan/domain/notices/noticeText';
 import { noticeSchema } from '@sampan/domain/notices/schema';
 import { instantSchema } from '@sampan/domain/records/base';

@@ -26,8 +26,8 @@ export function createNoticesModule(context: NoticesContext): BackendModule {
     callables: [
       defineHandler(registerPushTokenContract, async ({ token }, actor) => {
         if (!pushGateway) return { isRegistered: false };
-        await assignPushToken(database, actor.id, token);
         await pushGateway.register(token);
+        await assignPushToken(database, actor.id, token);
         return { isRegistered: true };
       }),
       defineHandler(unregisterPushTokenContract, async ({ token }, actor) => {

@@ -1,19 +1,42 @@
 import type { Locale } from '@sampan/domain/staff/schema';
 
 import { accountMessages } from './account';
+import { appVersionMessages } from './appVersion';
 import { commonMessages } from './common';
 import { customerMessages } from './customers';
 import { errorMessages } from './errors';
 import { followUpMessages } from './followUps';
+import { staffMessages } from './staff';
+import { libraryMessages } from './library';
+import { insightMessages } from './insights';
+import { handOverMessages, mergeMessages, ownershipMessages, trashMessages } from './management';
+import { noticeMessages } from './notices';
+import { scheduleMessages } from './schedule';
+import { serviceMessages } from './services';
+import { templateMessages } from './templates';
+import { todayMessages } from './today';
 import { syncMessages } from './sync';
 
 const MESSAGES_BY_SUBJECT = {
   account: accountMessages,
+  appVersion: appVersionMessages,
   common: commonMessages,
   customers: customerMessages,
   errors: errorMessages,
   followUps: followUpMessages,
+  staff: staffMessages,
+  library: libraryMessages,
   sync: syncMessages,
+  insights: insightMessages,
+  handOver: handOverMessages,
+  merge: mergeMessages,
+  ownership: ownershipMessages,
+  trash: trashMessages,
+  notices: noticeMessages,
+  schedule: scheduleMessages,
+  services: serviceMessages,
+  templates: templateMessages,
+  today: todayMessages,
 };
 
 type Subjects = typeof MESSAGES_BY_SUBJECT;

@@ -11,7 +11,7 @@ import type { IconName } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { useContactCustomer } from './useContactCustomer';
 
-const CHANNEL_BUTTONS: Record<ContactChannel, { icon: IconName; variant: ButtonVariant }> = {
+export const CHANNEL_BUTTONS: Record<ContactChannel, { icon: IconName; variant: ButtonVariant }> = {
   call: { icon: 'call', variant: 'success' },
   whatsapp: { icon: 'logo-whatsapp', variant: 'success' },
   email: { icon: 'mail', variant: 'info' },
@@ -34,8 +34,16 @@ function useContactButtons(customer: Customer, channels: readonly ContactChannel
     });
 }
 
-export function RowContactButtons({ customer }: { customer: Customer }) {
-  return useContactButtons(customer, ['whatsapp', 'call']).map((button) => (
+interface RowContactButtonsProps {
+  customer: Customer;
+  channels?: readonly ContactChannel[];
+}
+
+export function RowContactButtons({
+  customer,
+  channels = ['whatsapp', 'call'],
+}: RowContactButtonsProps) {
+  return useContactButtons(customer, channels).map((button) => (
     <IconButton
       key={button.icon}
       icon={button.icon}

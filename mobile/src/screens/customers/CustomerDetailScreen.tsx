@@ -9,7 +9,10 @@ import { useAppNavigation, useRouteParams } from '../../navigation/routeTypes';
 import { useRecord } from '../../store/records';
 import { useActor } from '../../store/session/hooks';
 import { DetailContactButtons } from '../contact/ContactButtons';
+import { MessageButtons } from '../contact/MessageButtons';
 import { FollowUpTimeline } from '../follow-ups/FollowUpTimeline';
+import { UpcomingEntries } from '../schedule/UpcomingEntries';
+import { CustomerServices } from '../services/CustomerServices';
 import {
   LastChangedText,
   LevelBadge,
@@ -20,6 +23,7 @@ import {
 import { MissingRecordView } from '../shared/recordStates';
 import { CustomerDetails } from './CustomerDetails';
 import { DeleteCustomerButton } from './DeleteCustomerButton';
+import { OwnershipHistory } from './OwnershipHistory';
 
 export function CustomerDetailScreen() {
   const { t } = useTranslation();
@@ -53,9 +57,13 @@ export function CustomerDetailScreen() {
             onPress={() => navigation.navigate('CustomerEdit', { customerId })}
           />
         </Row>
+        <MessageButtons customer={customer} />
       </Column>
       <FollowUpTimeline customer={customer} />
       <CustomerDetails customer={customer} />
+      <UpcomingEntries customerId={customerId} />
+      <CustomerServices customerId={customerId} />
+      <OwnershipHistory events={customer.ownershipHistory} />
       <LastChangedText record={customer} />
       {canManageCustomer(actor, customer) && <DeleteCustomerButton customer={customer} />}
     </ScrollScreen>

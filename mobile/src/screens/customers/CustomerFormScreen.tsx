@@ -2,11 +2,14 @@ import { canManageCustomer } from '@sampan/domain/customers/policy';
 import {
   createBlankCustomerFields,
   customerFieldsSchema,
-  pickCustomerFields,
   type Customer,
   type CustomerFields,
 } from '@sampan/domain/customers/schema';
-import { hasFields, pickChangedFields } from '@sampan/domain/edits/pickChangedFields';
+import {
+  hasFields,
+  pickChangedFields,
+  pickSchemaFields,
+} from '@sampan/domain/edits/pickChangedFields';
 
 import { useAppNavigation, useRouteParams } from '../../navigation/routeTypes';
 import { generateId } from '../../services/device/generateId';
@@ -47,7 +50,7 @@ function CustomerEditForm({ customer }: { customer: Customer }) {
   const { form, initialValues, isDraftRestored, clearDraft } = useDraftForm({
     draftKey: `customer/${customer.id}`,
     schema: customerFieldsSchema,
-    initialValues: pickCustomerFields(customer),
+    initialValues: pickSchemaFields(customerFieldsSchema, customer),
   });
 
   const updateCustomer = async (fields: CustomerFields) => {

@@ -1,11 +1,11 @@
 import type { CustomerFilters, CustomerScope } from '@sampan/domain/customers/filters';
-import { LEVELS, SOURCES, type Customer } from '@sampan/domain/customers/schema';
+import type { Customer } from '@sampan/domain/customers/schema';
 import { isManager } from '@sampan/domain/staff/policy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton } from '../../components/Button';
-import { FilterBar, FilterChip } from '../../components/FilterBar';
+import { FilterBar } from '../../components/FilterBar';
 import { Column } from '../../components/Layout';
 import { createOptions } from '../../components/options';
 import { getRecordId, RecordList } from '../../components/RecordList';
@@ -14,10 +14,13 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { StateView } from '../../components/StateView';
 import { useAppNavigation } from '../../navigation/routeTypes';
 import { useCustomerList, type CustomerSortOrder } from '../../store/customers';
+import { useCustomerSelection } from '../../store/handOver';
 import { useCoverage } from '../../store/records';
 import { useActor } from '../../store/session/hooks';
+import { CustomerSelectionList } from '../hand-over/CustomerSelectionList';
 import { ListEmptyState } from '../shared/recordStates';
-import { StaffFilterChip } from '../shared/staffPickers';
+import { TodayBlock } from '../today/TodayBlock';
+import { CustomerFilterChips } from './CustomerFilterChips';
 import { CustomerRow } from './CustomerRow';
 import { SortChip } from './SortChip';
 
@@ -30,17 +33,17 @@ const renderRow = ({ item }: { item: Customer }) => <CustomerRow customer={item}
 export function CustomersScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const canSeeAll = isManager(useActor());
+  const canManage = isManager(useActor());
   const { isLoaded } = useCoverage('customers');
+  const { selectedIds, setSelectedIds } = useCustomerSelection();
   const [query, setQuery] = useState('');
   const [sortOrder, setSortOrder] = useState<CustomerSortOrder>('newest');
   const [filters, setFilters] = useState<CustomerFilters>({
-    scope: canSeeAll ? 'all' : 'responsible',
+    scope: canManage ? 'all' : 'responsible',
     ...NO_FILTERS,
   });
   const customers = useCustomerList(filters, sortOrder, query);
 
-  const { scope, source, level, ownerId } = filters;
   const updateFilters = (changes: Partial<CustomerFilters>) =>
     setFilters({ ...filters, ...changes });
   const clearFilters = () => {
@@ -48,17 +51,20 @@ export function CustomersScreen() {
     updateFilters(NO_FILTERS);
   };
   const openForm = () => navigation.navigate('CustomerCreate');
-  const isFiltered = Boolean(query.trim() || source || level || ownerId);
+  const isSearching = query.trim() !== '';
+  const isFiltered = isSearching || Boolean(filters.source || filters.level || filters.ownerId);
   const isEmpty = isLoaded && !isFiltered && customers.length === 0;
+  const isSelecting = canManage && selectedIds !== undefined;
 
   const header = (
     <Column gap="xs">
+      {isLoaded && !isSearching && !isEmpty && !isSelecting && <TodayBlock />}
       <SegmentedControl
-        options={createOptions(canSeeAll ? MANAGER_SCOPES : STAFF_SCOPES, (value) =>
-          t(`customers.scopes.${value}`),
+        options={createOptions(canManage ? MANAGER_SCOPES : STAFF_SCOPES, (scope) =>
+          t(`customers.scopes.${scope}`),
         )}
-        value={scope}
-        onChange={(value) => updateFilters({ scope: value, ownerId: null })}
+        value={filters.scope}
+        onChange={(scope) => updateFilters({ scope, ownerId: null })}
       />
       <FilterBar
         resultSummary={
@@ -67,29 +73,38 @@ export function CustomersScreen() {
             : t('customers.countSoFar', { loadedCount: customers.length })
         }
         onClear={isFiltered ? clearFilters : undefined}
+        actions={
+          canManage &&
+          !isEmpty &&
+          !isSelecting && (
+            <IconButton
+              icon="checkbox-outline"
+              label={t('handOver.select')}
+              onPress={() => setSelectedIds([])}
+            />
+          )
+        }
       >
-        <FilterChip
-          label={t('customers.fields.source')}
-          options={createOptions(SOURCES, (value) => t(`customers.sources.${value}`))}
-          value={source}
-          onChange={(value) => updateFilters({ source: value })}
-        />
-        <FilterChip
-          label={t('customers.fields.level')}
-          options={createOptions(LEVELS, String)}
-          value={level}
-          onChange={(value) => updateFilters({ level: value })}
-        />
-        {scope === 'all' && (
-          <StaffFilterChip
-            label={t('customers.fields.ownerId')}
-            value={ownerId}
-            onChange={(value) => updateFilters({ ownerId: value })}
-          />
-        )}
+        <CustomerFilterChips filters={filters} onChange={updateFilters} />
         <SortChip value={sortOrder} onChange={setSortOrder} />
       </FilterBar>
     </Column>
+  );
+
+  const emptyState = (
+    <ListEmptyState collection="customers" isFiltered={isFiltered}>
+      <StateView
+        icon="people-outline"
+        title={t('customers.empty')}
+        message={t(
+          filters.scope === 'collaborating'
+            ? 'customers.emptyCollaboratingHint'
+            : 'customers.emptyHint',
+        )}
+      >
+        <Button icon="add" label={t('customers.add')} onPress={openForm} />
+      </StateView>
+    </ListEmptyState>
   );
 
   return (
@@ -109,28 +124,18 @@ export function CustomersScreen() {
           )
         }
       />
-      <RecordList
-        data={customers}
-        renderItem={renderRow}
-        keyExtractor={getRecordId}
-        scrollResetKey={query}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          <ListEmptyState collection="customers" isFiltered={isFiltered}>
-            <StateView
-              icon="people-outline"
-              title={t('customers.empty')}
-              message={t(
-                scope === 'collaborating'
-                  ? 'customers.emptyCollaboratingHint'
-                  : 'customers.emptyHint',
-              )}
-            >
-              <Button icon="add" label={t('customers.add')} onPress={openForm} />
-            </StateView>
-          </ListEmptyState>
-        }
-      />
+      {isSelecting ? (
+        <CustomerSelectionList customers={customers} header={header} />
+      ) : (
+        <RecordList
+          data={customers}
+          renderItem={renderRow}
+          keyExtractor={getRecordId}
+          scrollResetKey={query}
+          ListHeaderComponent={header}
+          ListEmptyComponent={emptyState}
+        />
+      )}
     </>
   );
 }

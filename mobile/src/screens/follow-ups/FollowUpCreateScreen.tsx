@@ -1,13 +1,16 @@
 import { assertAllowed } from '@sampan/domain/edits/rejection';
 import { buildFollowUpCreation } from '@sampan/domain/follow-ups/edits';
 import { STAGES } from '@sampan/domain/follow-ups/stages';
+import { toCalendarDate, type CalendarDate } from '@sampan/domain/time/hongKongTime';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useConfirm } from '../../components/ConfirmProvider';
 import { createOptions } from '../../components/options';
 import { PickerField } from '../../components/PickerField';
 import { showToast } from '../../components/Toast';
+import { useDateFormatter } from '../../config/dateFormat';
 import { useAppNavigation, useRouteParams } from '../../navigation/routeTypes';
 import { generateId } from '../../services/device/generateId';
 import { useRecord } from '../../store/records';
@@ -27,6 +30,8 @@ export function FollowUpCreateScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { engine } = useSession();
+  const { formatDate } = useDateFormatter();
+  const confirm = useConfirm();
   const { confirmNewFollowUpStage } = useStageConfirmation();
   const initialCustomerId = useRouteParams<'FollowUpCreate'>()?.customerId ?? '';
   const [openedAt] = useState(Date.now);
@@ -46,6 +51,14 @@ export function FollowUpCreateScreen() {
   const { control } = form;
   const customer = useRecord('customers', useWatch({ control, name: 'customerId' }));
 
+  const offerScheduleEntry = (date: CalendarDate) =>
+    confirm({
+      title: t('schedule.offerTitle'),
+      message: formatDate(date, 'withWeekday'),
+      confirmLabel: t('schedule.addFromFollowUp'),
+      cancelLabel: t('common.notNow'),
+    });
+
   const createFollowUp = async (values: FollowUpFormValues) => {
     assertAllowed(customer, 'noAccess');
     const { customerId: _customerId, stage: pickedStage, ...fields } = values;
@@ -57,7 +70,17 @@ export function FollowUpCreateScreen() {
     await engine.submitEdit(payload, customer.name);
     clearDraft();
     showToast(t('followUps.saved'));
-    navigation.goBack();
+
+    const date = fields.nextActionAt === null ? null : toCalendarDate(fields.nextActionAt);
+    if (date && (await offerScheduleEntry(date))) {
+      navigation.replace('ScheduleCreate', {
+        customerId: customer.id,
+        date,
+        purpose: 'nextAction',
+      });
+    } else {
+      navigation.goBack();
+    }
   };
 
   return (

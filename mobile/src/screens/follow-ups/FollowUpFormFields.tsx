@@ -15,7 +15,7 @@ import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 
 import { ChipField } from '../../components/Chip';
-import { DateField, InstantField } from '../../components/DateField';
+import { DateField, InstantField, UPCOMING_DAY_OFFSETS } from '../../components/DateField';
 import { createOptions } from '../../components/options';
 import { FormField, FormTextField } from '../shared/formFields';
 
@@ -32,7 +32,6 @@ export const followUpFormSchema = followUpFieldsSchema.extend({
 export type FollowUpFormValues = z.infer<typeof followUpFormSchema>;
 
 const RECENT_DAY_OFFSETS = [0, -1, -2, -3, -4, -5, -6];
-const NEXT_ACTION_DAY_OFFSETS = Array.from({ length: 15 }, (_, offset) => offset);
 
 interface NextActionFieldProps {
   value: number | null;
@@ -44,7 +43,7 @@ export function NextActionField({ value, onChange }: NextActionFieldProps) {
   return (
     <DateField
       label={t('followUps.fields.nextActionAt')}
-      dayOffsets={NEXT_ACTION_DAY_OFFSETS}
+      dayOffsets={UPCOMING_DAY_OFFSETS}
       value={value === null ? null : toCalendarDate(value)}
       onChange={(date) => onChange(toNextActionInstant(date))}
       onClear={() => onChange(null)}

@@ -3,7 +3,7 @@ import {
   NO_FOLLOW_UP_FILTERS,
   type FollowUpFilters,
 } from '@sampan/domain/follow-ups/filters';
-import { METHODS, type FollowUp } from '@sampan/domain/follow-ups/schema';
+import { METHODS } from '@sampan/domain/follow-ups/schema';
 import { STAGES } from '@sampan/domain/follow-ups/stages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,28 +14,25 @@ import { DateRangeChip } from '../../components/DateRangeChip';
 import { FilterBar, FilterChip } from '../../components/FilterBar';
 import { Column } from '../../components/Layout';
 import { createOptions } from '../../components/options';
-import { getRecordId, RecordList } from '../../components/RecordList';
 import { StateView } from '../../components/StateView';
 import { useAppNavigation } from '../../navigation/routeTypes';
 import { useFollowUpList } from '../../store/followUps';
 import { useActor } from '../../store/session/hooks';
 import { CustomerFilterChip } from '../shared/customerPickers';
-import { ListEmptyState, OlderRecordsFooter } from '../shared/recordStates';
-import { FollowUpRow } from './FollowUpRow';
-
-const renderRow = ({ item }: { item: FollowUp }) => <FollowUpRow followUp={item} />;
+import { ListEmptyState } from '../shared/recordStates';
+import { FollowUpList, useFollowUpCountText } from './FollowUpList';
 
 export function FollowUpsScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const actor = useActor();
   const [filters, setFilters] = useState(NO_FOLLOW_UP_FILTERS);
-  const { followUps, older } = useFollowUpList(filters);
+  const list = useFollowUpList(filters);
 
   const updateFilters = (changes: Partial<FollowUpFilters>) =>
     setFilters({ ...filters, ...changes });
   const isFiltered = getFollowUpQueryFilters(filters).length > 0;
-  const isComplete = older.status === 'complete';
+  const countText = useFollowUpCountText(list);
 
   const header = (
     <Column gap="xs">
@@ -45,11 +42,7 @@ export function FollowUpsScreen() {
         onPress={() => navigation.navigate('FollowUpCreate')}
       />
       <FilterBar
-        resultSummary={
-          isComplete
-            ? t('followUps.count', { count: followUps.length })
-            : t('followUps.partialCount', { shownCount: followUps.length })
-        }
+        resultSummary={countText}
         onClear={isFiltered ? () => setFilters(NO_FOLLOW_UP_FILTERS) : undefined}
       >
         <FilterChip
@@ -84,25 +77,15 @@ export function FollowUpsScreen() {
     </Column>
   );
 
-  return (
-    <RecordList
-      data={followUps}
-      renderItem={renderRow}
-      keyExtractor={getRecordId}
-      onEndReached={older.status === 'hasMore' ? older.loadMore : undefined}
-      ListHeaderComponent={header}
-      ListFooterComponent={<OlderRecordsFooter older={older} />}
-      ListEmptyComponent={
-        isComplete ? (
-          <ListEmptyState collection="followUps" isFiltered={isFiltered}>
-            <StateView
-              icon="chatbubbles-outline"
-              title={t('followUps.empty')}
-              message={t('followUps.emptyHint')}
-            />
-          </ListEmptyState>
-        ) : null
-      }
-    />
+  const emptyState = (
+    <ListEmptyState collection="followUps" isFiltered={isFiltered}>
+      <StateView
+        icon="chatbubbles-outline"
+        title={t('followUps.empty')}
+        message={t('followUps.emptyHint')}
+      />
+    </ListEmptyState>
   );
+
+  return <FollowUpList list={list} header={header} emptyState={emptyState} />;
 }

@@ -20,6 +20,7 @@ interface StaffFieldProps<Value> extends FieldProps {
   onChange: (value: Value) => void;
   /** Narrows the active staff who are offered. */
   isOffered?: (staffId: string) => boolean;
+  offersDisabledStaff?: boolean;
   disabled?: boolean;
 }
 
@@ -29,13 +30,15 @@ function StaffSheetField(
     onSelect: (staffId: string) => void;
   },
 ) {
-  const { value, onSelect, isMultiple, isOffered, disabled, ...fieldProps } = props;
+  const { value, onSelect, isMultiple, isOffered, offersDisabledStaff, disabled, ...fieldProps } =
+    props;
   const { t } = useTranslation();
   const getStaffName = useStaffNameLookup();
   const [isOpen, setIsOpen] = useState(false);
   // A disabled person who is already selected stays listed, so that they can be removed.
   const staff = useStaffList().filter(
-    ({ id, active }) => value.includes(id) || (active && (isOffered?.(id) ?? true)),
+    ({ id, active }) =>
+      value.includes(id) || ((active || offersDisabledStaff) && (isOffered?.(id) ?? true)),
   );
 
   return (

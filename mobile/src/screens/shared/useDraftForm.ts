@@ -5,7 +5,7 @@ import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
-import { useConfirm } from '../../components/ConfirmProvider';
+import { getDiscardConfirmation, useConfirm } from '../../components/ConfirmProvider';
 import { useAppNavigation } from '../../navigation/routeTypes';
 import { useSession } from '../../store/session/hooks';
 
@@ -31,13 +31,7 @@ function useDiscardConfirmation(storageKey: string): void {
       navigation.addListener('beforeRemove', (event) => {
         if (!localValues.getValue(storageKey, draftSchema)) return;
         event.preventDefault();
-        void confirm({
-          title: t('common.discard.title'),
-          message: t('common.discard.message'),
-          confirmLabel: t('common.discard.confirm'),
-          cancelLabel: t('common.discard.cancel'),
-          isDestructive: true,
-        }).then((isConfirmed) => {
+        void confirm(getDiscardConfirmation(t)).then((isConfirmed) => {
           if (!isConfirmed) return;
           localValues.setValue(storageKey, undefined);
           navigation.dispatch(event.data.action);
@@ -76,7 +70,9 @@ export function useDraftForm<Input extends FieldValues, Output extends FieldValu
   return {
     form,
     initialValues,
-    isDraftRestored: restoredDraft !== undefined,
+    isDraftRestored: hasFields(
+      pickChangedFields(initialValues, { ...initialValues, ...restoredDraft }),
+    ),
     /** Call after saving and before navigating away. */
     clearDraft: () => localValues.setValue(storageKey, undefined),
   };

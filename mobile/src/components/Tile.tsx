@@ -1,0 +1,42 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, getTintStyle, radii, spacing, type Tone } from '../config/theme';
+import { AppText } from './AppText';
+import { layoutStyles } from './Layout';
+import { Touchable } from './Touchable';
+
+interface TileProps {
+  figure: string | number;
+  caption: string;
+  tone: Tone;
+  isSelected?: boolean;
+  onPress: () => void;
+}
+
+export function Tile({ figure, caption, tone, isSelected, onPress }: TileProps) {
+  return (
+    <Touchable
+      aria-label={`${caption}: ${figure}`}
+      onPress={onPress}
+      style={[styles.tile, getTintStyle(tone), !isSelected && styles.unselected]}
+    >
+      <AppText variant="page" tone={tone}>
+        {figure}
+      </AppText>
+      <AppText variant="badge" tone={isSelected ? tone : 'muted'} style={layoutStyles.centeredText}>
+        {caption}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flex: 1,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    padding: spacing.xs,
+    borderRadius: radii.control,
+  },
+  unselected: { backgroundColor: colors.card },
+});

@@ -1,0 +1,36 @@
+import { defineMessages } from './defineMessages';
+
+export const insightMessages = defineMessages({
+  en: {
+    title: 'Insights',
+    units: { week: 'Week', month: 'Month', quarter: 'Quarter' },
+    previousPeriod: 'Previous period',
+    nextPeriod: 'Next period',
+    funnel: 'Customers by current stage',
+    followUpsPerWeek: 'Follow-ups per week',
+    bySource: 'Win rate by source',
+    byPerson: 'By person',
+    winRate: 'Win rate',
+    wonAndLost: '{{wonCount}} won, {{lostCount}} lost',
+    nothingClosed: 'No deal was won or lost in this period.',
+    countedAt: 'Figures as of {{time}}',
+    needsConnection: 'The figures for this period need a connection.',
+    loadFailed: 'The figures could not be updated.',
+  },
+  'zh-Hant': {
+    title: '數據分析',
+    units: { week: '按週', month: '按月', quarter: '按季' },
+    previousPeriod: '上一期',
+    nextPeriod: '下一期',
+    funnel: '客戶現時階段',
+    followUpsPerWeek: '每週跟進次數',
+    bySource: '各來源的成交率',
+    byPerson: '各同事的情況',
+    winRate: '成交率',
+    wonAndLost: '成交 {{wonCount}}，未成交 {{lostCount}}',
+    nothingClosed: '這段期間沒有成交或未能成交的記錄。',
+    countedAt: '數字截至 {{time}}',
+    needsConnection: '需要連接網絡才能查看這段期間的數字。',
+    loadFailed: '未能更新數字。',
+  },
+});

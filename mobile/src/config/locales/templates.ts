@@ -1,0 +1,36 @@
+import { defineMessages } from './defineMessages';
+
+export const templateMessages = defineMessages({
+  en: {
+    title: 'Message templates',
+    template: 'Message template',
+    use: 'Use a template',
+    add: 'Add template',
+    empty: 'No templates yet',
+    emptyHint: 'Managers keep the firm’s templates, in Chinese and English.',
+    fields: { title: 'Title', body: 'Message' },
+    titleHint: 'Also the subject of an e-mail.',
+    placeholderHint: '{customer} becomes the customer’s name, and {sender} the sender’s.',
+    preview: 'Preview',
+    chooseAnother: 'Choose another',
+    deleteTitle: 'Delete this template?',
+    deleteMessage: 'It will be removed for everyone.',
+    sendDocument: 'Send a document',
+  },
+  'zh-Hant': {
+    title: '訊息範本',
+    template: '訊息範本',
+    use: '使用範本',
+    add: '新增範本',
+    empty: '暫時未有範本',
+    emptyHint: '公司的中英文範本由經理管理。',
+    fields: { title: '標題', body: '訊息內容' },
+    titleHint: '亦會用作電郵主旨。',
+    placeholderHint: '{customer} 會換成客戶姓名，{sender} 會換成發送人姓名。',
+    preview: '預覽',
+    chooseAnother: '選擇其他範本',
+    deleteTitle: '刪除這個範本？',
+    deleteMessage: '所有同事都將無法再使用。',
+    sendDocument: '傳送文件',
+  },
+});

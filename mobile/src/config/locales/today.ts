@@ -1,0 +1,53 @@
+import { defineMessages } from './defineMessages';
+
+export const todayMessages = defineMessages({
+  en: {
+    title: 'Today',
+    reasons: { overdue: 'Overdue', dueToday: 'Due today', goingCold: 'Going cold' },
+    overdueBy_one: '{{count}} day overdue',
+    overdueBy_other: '{{count}} days overdue',
+    notReachedFor_one: 'Not reached for {{count}} day',
+    notReachedFor_other: 'Not reached for {{count}} days',
+    empty: 'You are up to date',
+    emptyHint: 'Nobody is waiting for a call today.',
+    meetings: 'Today’s meetings',
+    unloggedMeetings: 'How did it go?',
+    logMeeting: 'Log meeting',
+    dueServices: 'Services due',
+    postpone: 'Postpone',
+    postponeName: 'Postpone {{name}}',
+    quickLog: {
+      spoke: 'Spoke',
+      sent: 'Sent',
+      undone: 'Follow-up removed',
+      customerGone: 'This customer is no longer available. Copy your note before closing.',
+    },
+    coldRules: 'Going-cold rules',
+    coldRulesHint:
+      'An open customer with no next action is going cold after this many days without being reached.',
+    coldDays: 'Days for level {{level}}',
+  },
+  'zh-Hant': {
+    title: '今日',
+    reasons: { overdue: '已逾期', dueToday: '今日到期', goingCold: '開始轉冷' },
+    overdueBy_other: '逾期 {{count}} 日',
+    notReachedFor_other: '{{count}} 日未有聯絡上',
+    empty: '所有跟進都已完成',
+    emptyHint: '今日沒有客戶等候你聯絡。',
+    meetings: '今日的會面',
+    unloggedMeetings: '會面順利嗎？',
+    logMeeting: '記錄會面',
+    dueServices: '到期的服務',
+    postpone: '改期',
+    postponeName: '改期：{{name}}',
+    quickLog: {
+      spoke: '已傾談',
+      sent: '已傳送',
+      undone: '已移除跟進記錄',
+      customerGone: '已無法開啟這位客戶。關閉前請先複製你的備註。',
+    },
+    coldRules: '轉冷規則',
+    coldRulesHint: '未結束又沒有下一步行動的客戶，達到以下日數仍未聯絡上，便屬開始轉冷。',
+    coldDays: '{{level}} 級的日數',
+  },
+});

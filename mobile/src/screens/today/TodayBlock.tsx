@@ -1,0 +1,80 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { DividedCard } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { layoutStyles, Row } from '../../components/Layout';
+import { Touchable } from '../../components/Touchable';
+import { useToday } from '../../components/useToday';
+import { getTintStyle, radii, spacing } from '../../config/theme';
+import { useAppNavigation } from '../../navigation/routeTypes';
+import { useCallList } from '../../store/today';
+import { RowContactButtons } from '../contact/ContactButtons';
+import { CallReasonText, ReasonTiles } from './callParts';
+
+/** Below this height, a third call would push the first list row off the screen. */
+const TALL_WINDOW_HEIGHT = 780;
+
+export const TodayBlock = memo(function TodayBlock() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const calls = useCallList(today);
+  const shownCount = useWindowDimensions().height < TALL_WINDOW_HEIGHT ? 2 : 3;
+
+  return (
+    <View testID="today-block" style={styles.block}>
+      <Row gap="xs">
+        <Touchable
+          onPress={() => navigation.navigate('Today')}
+          style={[styles.todayButton, getTintStyle('accent')]}
+        >
+          <Icon name="sunny" tone="accentOnTint" />
+          <AppText variant="badge" tone="accentOnTint">
+            {t('today.title')}
+          </AppText>
+        </Touchable>
+        <ReasonTiles
+          calls={calls}
+          onSelect={(reason) => navigation.navigate('Today', { reason })}
+        />
+      </Row>
+      {calls.length > 0 && (
+        <DividedCard>
+          {calls.slice(0, shownCount).map((call) => (
+            <Row key={call.customer.id} testID="today-call" style={styles.call}>
+              <Touchable
+                onPress={() =>
+                  navigation.navigate('CustomerDetail', { customerId: call.customer.id })
+                }
+                style={layoutStyles.fill}
+              >
+                <AppText variant="strong" numberOfLines={1}>
+                  {call.customer.name}
+                </AppText>
+                <AppText variant="caption" tone="muted" numberOfLines={1}>
+                  <CallReasonText call={call} today={today} /> {call.customer.lastNoteLine}
+                </AppText>
+              </Touchable>
+              <RowContactButtons customer={call.customer} channels={['call']} />
+            </Row>
+          ))}
+        </DividedCard>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  block: { gap: 6, paddingBottom: spacing.xs },
+  todayButton: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.control,
+  },
+  call: { paddingVertical: 2 },
+});

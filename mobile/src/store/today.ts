@@ -1,0 +1,35 @@
+import type { Customer } from '@sampan/domain/customers/schema';
+import type { CalendarDate } from '@sampan/domain/time/hongKongTime';
+import { buildCallList, listCallerIds, type Call } from '@sampan/domain/today/callList';
+import {
+  DEFAULT_COLD_AFTER_DAYS,
+  FIRM_SETTINGS_ID,
+  type ColdAfterDays,
+} from '@sampan/domain/today/firmSettings';
+import { useMemo } from 'react';
+
+import { useRecord, useTable } from './records';
+import { useActor } from './session/hooks';
+
+export function useColdAfterDays(): ColdAfterDays {
+  return useRecord('firmSettings', FIRM_SETTINGS_ID)?.coldAfterDays ?? DEFAULT_COLD_AFTER_DAYS;
+}
+
+/** The customers that the signed-in person owns, or whose next action they set. */
+export function useOwnCallCustomers(): readonly Customer[] {
+  const customers = useTable('customers');
+  const actorId = useActor().id;
+  return useMemo(
+    () => [...customers.values()].filter((customer) => listCallerIds(customer).includes(actorId)),
+    [customers, actorId],
+  );
+}
+
+export function useCallList(today: CalendarDate): readonly Call[] {
+  const customers = useOwnCallCustomers();
+  const coldAfterDays = useColdAfterDays();
+  return useMemo(
+    () => buildCallList(customers, today, coldAfterDays),
+    [customers, today, coldAfterDays],
+  );
+}
