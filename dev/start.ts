@@ -3,28 +3,36 @@ import { parseArgs } from 'node:util';
 
 import { ACCOUNTS } from './testAccounts';
 import { DEV_APP_PORT, getPorts, LOOPBACK_HOST } from './addresses';
+import { setSampleVideoOrigin } from './sample/sampleLibrary';
 import { seedSampleFirm } from './sample/seedSampleFirm';
 import { connectEmulatorAdmin } from './tooling/emulatorAdmin';
 import { getFileDirectory, startEmulators } from './tooling/emulators';
 import { EXPO_COMMAND } from './tooling/expo';
+import { startJobTicker } from './tooling/jobTicker';
+import { printPasswordLinks } from './tooling/passwordLinks';
 import { resolveProjectPath } from './tooling/paths';
 import { assertPortsFree } from './tooling/prerequisites';
 import { runWithServices, startService } from './tooling/processes';
 
 const SEED_MARKER_PATH = 'devState/seeded';
 const ROUTINE_LOG_LINE =
-  /Beginning execution of|Finished "|verification passed|^\W*$|[│┌├└]|Emulator Hub|reserved ports|Issues\? Report/;
+  /Beginning execution of|Finished "|verification passed|^\W*$|[│┌├└]|Emulator Hub|reserved ports|Issues\? Report|To reset the password/;
 
 function printEmulatorLine(line: string): void {
   if (!ROUTINE_LOG_LINE.test(line)) console.log(line);
 }
 
+function listLanAddresses(): string[] {
+  return Object.values(networkInterfaces())
+    .flat()
+    .flatMap((entry) => (entry?.family === 'IPv4' && !entry.internal ? [entry.address] : []));
+}
+
 function printInstructions(isLan: boolean): void {
   console.log(`\nSampan is running at http://localhost:${DEV_APP_PORT}`);
   if (isLan) {
-    for (const address of Object.values(networkInterfaces()).flat()) {
-      if (address?.family !== 'IPv4' || address.internal) continue;
-      console.log(`On a phone, open exp://${address.address}:${DEV_APP_PORT} in Expo Go`);
+    for (const address of listLanAddresses()) {
+      console.log(`On a phone, open exp://${address}:${DEV_APP_PORT} in Expo Go`);
     }
   }
   console.log('\nLogins:');
@@ -57,6 +65,8 @@ runWithServices(async () => {
     if (!isEmpty) await seedSampleFirm(admin, getFileDirectory({ ports, dataDirectory }));
     await admin.firestore.doc(SEED_MARKER_PATH).set({});
   }
+  const videoHost = (isLan && listLanAddresses()[0]) || LOOPBACK_HOST;
+  await setSampleVideoOrigin(admin, `http://${videoHost}:${ports.app}`);
 
   const bundler = await startService(
     EXPO_COMMAND,
@@ -70,6 +80,8 @@ runWithServices(async () => {
     },
   );
   printInstructions(isLan);
+  void printPasswordLinks(ports);
+  startJobTicker(admin);
 
   await Promise.race([emulators.exited, bundler.exited]);
   throw new Error('The emulators or the bundler stopped unexpectedly.');

@@ -9,6 +9,7 @@ import { ACCOUNTS } from '../testAccounts';
 import { generateCustomer, generateFollowUps } from './generateCustomer';
 import { createRandom, type Random } from './random';
 import { buildScheduleEntry, buildServiceRecord, buildStaff } from './recordBuilders';
+import { buildSampleTemplates } from './sampleTemplates';
 import * as words from './vocabulary';
 
 export interface FirmOptions {
@@ -87,6 +88,7 @@ export function generateFirm({ seed, staffCount, customerCount, followUpCount, n
     staff,
     customers,
     followUps,
+    templates: buildSampleTemplates(),
     serviceRecords: pickCustomers(0.4).map((customer) => generateService(random, customer, today)),
     scheduleEntries: pickCustomers(0.4).map((customer) => generateMeeting(random, customer, today)),
   };

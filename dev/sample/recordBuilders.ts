@@ -6,6 +6,7 @@ import type { ScheduleEntry } from '@sampan/domain/schedule/schema';
 import { getReminderTime } from '@sampan/domain/schedule/timing';
 import type { ServiceRecord } from '@sampan/domain/service-records/schema';
 import type { Staff } from '@sampan/domain/staff/schema';
+import type { Template, TemplateFields } from '@sampan/domain/templates/schema';
 import { HOUR_MS } from '@sampan/domain/time/durations';
 import { toCalendarDate } from '@sampan/domain/time/hongKongTime';
 
@@ -99,4 +100,8 @@ export function buildScheduleEntry(
     remindAt: getReminderTime({ start, reminderMinutes }),
     ...fields,
   };
+}
+
+export function buildTemplate(fields: TemplateFields & { id: string }): Template {
+  return { ...buildAuditedFields('manager'), ...fields };
 }

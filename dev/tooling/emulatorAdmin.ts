@@ -33,6 +33,8 @@ export function connectEmulatorAdmin(ports: Ports) {
   const auth = getAuth(app);
   const firestore = getFirestore(app);
   const getUrl = (port: number, path: string) => `http://${LOOPBACK_HOST}:${port}/${path}`;
+  const getFunctionUrl = (name: string) =>
+    getUrl(ports.functions, `${PROJECT_ID}/${FUNCTIONS_REGION}/${name}`);
 
   /** Writes the records as they are, by collection, without new sync stamps. */
   async function insertRecords(recordsByCollection: Record<string, readonly { id: string }[]>) {
@@ -53,8 +55,11 @@ export function connectEmulatorAdmin(ports: Ports) {
     firestore,
     database: createFirestoreDatabase(firestore),
     insertRecords,
-    getFunctionUrl: (name: string) =>
-      getUrl(ports.functions, `${PROJECT_ID}/${FUNCTIONS_REGION}/${name}`),
+    getFunctionUrl,
+
+    async runScheduledJobs() {
+      await sendRequest('POST', getFunctionUrl('runScheduledJobs'));
+    },
 
     async createAccounts(accounts: readonly Account[]) {
       await Promise.all(
