@@ -1,5 +1,6 @@
 import type { EditContext, RecordGetter } from '../edits/definition';
 import { assertAllowed } from '../edits/rejection';
+import { pickAccessFields } from '../records/base';
 import type { StoredRecord } from '../records/collections';
 import { canEditCustomer } from './policy';
 import type { Customer } from './schema';
@@ -22,4 +23,9 @@ export function requireEditableCustomer(context: EditContext, customerId: string
   assertAllowed(!customer.deleted, 'customerDeleted');
   assertAllowed(canEditCustomer(context.actor, customer), 'noAccess');
   return customer;
+}
+
+/** A child's `accessVersion` counts its own customer's changes, so it is written with `customerId`. */
+export function getParentFields(customer: Customer) {
+  return { customerId: customer.id, ...pickAccessFields(customer) };
 }

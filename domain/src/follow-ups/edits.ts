@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { requireEditableCustomer } from '../customers/requireEditableCustomer';
+import { getParentFields, requireEditableCustomer } from '../customers/requireEditableCustomer';
 import type { Customer } from '../customers/schema';
 import {
   assertIdUnused,
@@ -11,7 +11,7 @@ import {
   type EditContext,
 } from '../edits/definition';
 import { assertAllowed } from '../edits/rejection';
-import { idSchema, pickAccessFields } from '../records/base';
+import { idSchema } from '../records/base';
 import { deleteRecord, setRecord, updateRecord } from '../records/writes';
 import { clampToPresent } from '../time/clockSkew';
 import { instantInputSchema } from '../validation/fields';
@@ -26,8 +26,8 @@ import { getStageChoiceTime, isFinalStage, stageSchema, type Stage } from './sta
 
 function requireEditableFollowUp(context: EditContext, recordId: string) {
   const followUp = requireRecord(context, 'followUps', recordId);
-  const access = pickAccessFields(requireEditableCustomer(context, followUp.customerId));
-  return { followUp, access, isAuthor: followUp.staffId === context.actor.id };
+  const parentFields = getParentFields(requireEditableCustomer(context, followUp.customerId));
+  return { followUp, parentFields, isAuthor: followUp.staffId === context.actor.id };
 }
 
 function getNextActionFields(context: EditContext, nextActionAt: number | null) {
@@ -53,9 +53,8 @@ const createFollowUp = defineEdit(
     const write = setRecord('followUps', recordId, {
       ...fields,
       ...getNextActionFields(context, fields.nextActionAt),
-      ...pickAccessFields(customer),
+      ...getParentFields(customer),
       ...getCreationAudit(context),
-      customerId: customer.id,
       staffId: actor.id,
       occurredAt,
       stage,
@@ -73,7 +72,7 @@ const updateFollowUp = defineEdit(
     changes: followUpFieldsSchema.partial(),
   }),
   ({ recordId, changes }, context) => {
-    const { followUp, access, isAuthor } = requireEditableFollowUp(context, recordId);
+    const { followUp, parentFields, isAuthor } = requireEditableFollowUp(context, recordId);
     const { nextActionAt, ...corrections } = changes;
     const correctedFields = Object.keys(corrections);
     assertAllowed(
@@ -86,7 +85,7 @@ const updateFollowUp = defineEdit(
       ...corrections,
       ...(occurredAt !== undefined && { occurredAt: clampToPresent(occurredAt, context.now) }),
       ...(nextActionAt !== undefined && getNextActionFields(context, nextActionAt)),
-      ...access,
+      ...parentFields,
       ...getUpdateAudit(context),
     });
     return {
@@ -104,7 +103,7 @@ const updateProgress = defineEdit(
     stageChosenAt: instantInputSchema,
   }),
   ({ recordId, stage, stageChosenAt }, context) => {
-    const { followUp, access, isAuthor } = requireEditableFollowUp(context, recordId);
+    const { followUp, parentFields, isAuthor } = requireEditableFollowUp(context, recordId);
     // Not direct: the device's version may be stale, so the server decides whether it is a no-op.
     if (stage === followUp.stage) return { writes: [], isDirect: false };
     assertAllowed(canUpdateProgress(context.actor, followUp), 'stageFinal');
@@ -114,7 +113,7 @@ const updateProgress = defineEdit(
       stage,
       stageChosenAt: chosenAt,
       history: [...followUp.history, { stage, at: chosenAt, by: context.actor.id }],
-      ...access,
+      ...parentFields,
       ...getUpdateAudit(context),
     });
     return { writes: [write], isDirect: isAuthor && !isFinalStage(followUp.stage) };
@@ -124,14 +123,14 @@ const updateProgress = defineEdit(
 const deleteFollowUp = defineEdit(
   z.strictObject({ kind: z.literal('followUp.delete'), recordId: idSchema }),
   ({ recordId }, context) => {
-    const { followUp, access, isAuthor } = requireEditableFollowUp(context, recordId);
+    const { followUp, parentFields, isAuthor } = requireEditableFollowUp(context, recordId);
     const isClosing = isClosingFollowUp(followUp);
     assertAllowed(
       canDeleteFollowUp(context.actor, followUp),
       isClosing ? 'stageFinal' : 'notAllowed',
     );
     return {
-      writes: [deleteRecord('followUps', followUp, { ...access, customerId: followUp.customerId })],
+      writes: [deleteRecord('followUps', followUp, parentFields)],
       isDirect: isAuthor && !isClosing,
     };
   },

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { requireEditableCustomer } from '../customers/requireEditableCustomer';
+import { getParentFields, requireEditableCustomer } from '../customers/requireEditableCustomer';
 import {
   assertIdUnused,
   defineEdit,
@@ -10,7 +10,7 @@ import {
 } from '../edits/definition';
 import { assertAllowed } from '../edits/rejection';
 import { assertActiveStaff } from '../edits/viewers';
-import { idSchema, pickAccessFields } from '../records/base';
+import { idSchema } from '../records/base';
 import { deleteRecord, setRecord, updateRecord } from '../records/writes';
 import { hasValidDates, isDueDateLocked } from './rules';
 import { serviceFieldsSchema } from './schema';
@@ -31,9 +31,8 @@ const createService = defineEdit(
 
     const write = setRecord('serviceRecords', recordId, {
       ...fields,
-      ...pickAccessFields(customer),
+      ...getParentFields(customer),
       ...getCreationAudit(context),
-      customerId: customer.id,
     });
     return { writes: [write], isDirect: isOwner };
   },
@@ -54,7 +53,7 @@ const updateService = defineEdit(
     assertAllowed(hasValidDates(updated), 'dueBeforeStart');
     if (updated.ownerId !== service.ownerId) assertActiveStaff(context, [updated.ownerId]);
 
-    const fields = { ...changes, ...pickAccessFields(customer), ...getUpdateAudit(context) };
+    const fields = { ...changes, ...getParentFields(customer), ...getUpdateAudit(context) };
     return {
       writes: [updateRecord('serviceRecords', recordId, fields)],
       isDirect: service.ownerId === context.actor.id && changes.ownerId === undefined,
@@ -66,11 +65,10 @@ const deleteService = defineEdit(
   z.strictObject({ kind: z.literal('serviceRecord.delete'), recordId: idSchema }),
   ({ recordId }, context) => {
     const service = requireRecord(context, 'serviceRecords', recordId);
-    const { customerId, ownerId } = service;
-    const access = pickAccessFields(requireEditableCustomer(context, customerId));
+    const customer = requireEditableCustomer(context, service.customerId);
     return {
-      writes: [deleteRecord('serviceRecords', service, { ...access, customerId })],
-      isDirect: ownerId === context.actor.id,
+      writes: [deleteRecord('serviceRecords', service, getParentFields(customer))],
+      isDirect: service.ownerId === context.actor.id,
     };
   },
 );

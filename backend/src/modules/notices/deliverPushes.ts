@@ -1,5 +1,3 @@
-import { clearTimeout, setTimeout } from 'node:timers';
-
 import { formatNotice } from '@sampan/domain/notices/noticeText';
 import { noticeSchema } from '@sampan/domain/notices/schema';
 import { instantSchema } from '@sampan/domain/records/base';
@@ -70,7 +68,7 @@ async function deliverPush(
   let timer: NodeJS.Timeout | undefined;
   try {
     await new Promise((resolve, reject) => {
-      timer = setTimeout(reject, SEND_TIMEOUT_MS, new Error(`No answer in ${SEND_TIMEOUT_MS} ms`));
+      timer = setTimeout(() => reject(new Error('PushGateway.send timed out')), SEND_TIMEOUT_MS);
       gateway.send([push.recipientId], push.title, push.body).then(resolve, reject);
     });
   } catch (error) {
