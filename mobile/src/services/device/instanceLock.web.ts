@@ -6,13 +6,23 @@ const RELOAD_TIMEOUT_MS = 500;
 /** A frozen background tab cannot release the lock, so it is stolen after this time. */
 const TAKE_OVER_TIMEOUT_MS = 3000;
 
-function requestLock(options: LockOptions, onReleaseRequested: () => Promise<void>) {
+/** Set while this page holds the lock, which belongs to the page and not to one caller. */
+let holder: InstanceLockRequest | undefined;
+
+async function stopHolder(): Promise<void> {
+  const previousHolder = holder;
+  holder = undefined;
+  await previousHolder?.onReleaseRequested();
+}
+
+function requestLock(options: LockOptions, request: InstanceLockRequest) {
   return new Promise<boolean>((resolve, reject) => {
     const channel = new BroadcastChannel(LOCK_NAME);
     const holdLock = async () => {
+      holder = request;
       resolve(true);
       await new Promise((onMessage) => channel.addEventListener('message', onMessage));
-      await onReleaseRequested();
+      await stopHolder();
     };
     navigator.locks
       .request(LOCK_NAME, options, holdLock)
@@ -20,7 +30,7 @@ function requestLock(options: LockOptions, onReleaseRequested: () => Promise<voi
         const errorName = error instanceof DOMException ? error.name : undefined;
         if (errorName === 'TimeoutError') return resolve(false);
         const wasStolen = errorName === 'AbortError';
-        return wasStolen ? onReleaseRequested() : reject(error);
+        return wasStolen ? stopHolder() : reject(error);
       })
       .finally(() => channel.close());
   });
@@ -28,15 +38,16 @@ function requestLock(options: LockOptions, onReleaseRequested: () => Promise<voi
 
 /** One tab at a time may use storage, or two would send and overwrite the same queue and replica. */
 export async function acquireInstanceLock(request: InstanceLockRequest): Promise<boolean> {
+  if (holder) {
+    holder = request;
+    return true;
+  }
   const waitForLock = (timeoutMs: number) =>
-    requestLock({ signal: AbortSignal.timeout(timeoutMs) }, request.onReleaseRequested);
+    requestLock({ signal: AbortSignal.timeout(timeoutMs) }, request);
   if (!request.takeOver) return waitForLock(RELOAD_TIMEOUT_MS);
 
   const channel = new BroadcastChannel(LOCK_NAME);
   channel.postMessage('release');
   channel.close();
-  return (
-    (await waitForLock(TAKE_OVER_TIMEOUT_MS)) ||
-    requestLock({ steal: true }, request.onReleaseRequested)
-  );
+  return (await waitForLock(TAKE_OVER_TIMEOUT_MS)) || requestLock({ steal: true }, request);
 }

@@ -1,8 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { KeyValueStorage } from '../sync/ports';
+import { SerialExecutor } from '../sync/timing';
 
 export function createDeviceStorage(): KeyValueStorage {
+  // AsyncStorage merges concurrent multiGet calls, so an unreadable shard would fail the queue's read.
+  const readExecutor = new SerialExecutor();
   return {
     async listKeys(prefix) {
       const keys = await AsyncStorage.getAllKeys();
@@ -10,7 +13,7 @@ export function createDeviceStorage(): KeyValueStorage {
     },
     async getItems(keys) {
       if (keys.length === 0) return [];
-      const entries = await AsyncStorage.multiGet(keys);
+      const entries = await readExecutor.run(() => AsyncStorage.multiGet(keys));
       return entries.map(([, value]) => value ?? null);
     },
     setItem: (key, value) => AsyncStorage.setItem(key, value),

@@ -7,7 +7,7 @@ import { callFunction } from './callFunction';
 import type { FirebaseClient } from './client';
 import { getErrorCode } from './errorCode';
 import { createListenFunction } from './listeners';
-import { createRestRequests, rethrowRequestError } from './restRequests';
+import { createRestRequests, readDocument, rethrowRequestError } from './restRequests';
 
 const SUBMIT_EDIT = { name: 'submitEdit', request: editSchema, response: editResultSchema };
 
@@ -34,10 +34,9 @@ export async function fetchAccount(
   try {
     const [firstToken, document] = await Promise.all([
       user.getIdTokenResult(refreshToken),
-      createRestRequests(restFirestore).fetchDocument(`staff/${userId}`),
+      // The rules never deny this read, so a denial is an outage and must not end the session.
+      readDocument(restFirestore, `staff/${userId}`),
     ]);
-    // The SDK signs out by itself when a refresh is refused, and the read is then denied.
-    if (auth.currentUser?.uid !== userId) return { status: 'credentialRevoked' };
     const profile = document && staffSchema.parse(document);
     if (!profile?.active) return { status: 'disabled' };
 
@@ -47,7 +46,10 @@ export async function fetchAccount(
     return { status: 'active', actor, profile, serverTime: Number(token.claims.iat) * 1000 };
   } catch (error) {
     const status = SESSION_END_REASONS[getErrorCode(error) ?? ''];
-    return status ? { status } : rethrowRequestError(error);
+    if (status) return { status };
+    // The SDK signs out by itself when a refresh is rejected, and the read is then denied.
+    if (auth.currentUser?.uid !== userId) return { status: 'credentialRevoked' };
+    return rethrowRequestError(error);
   }
 }
 

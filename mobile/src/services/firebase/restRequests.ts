@@ -66,6 +66,12 @@ export function rethrowRequestError(error: unknown): never {
   throw new RemoteUnavailableError('Firebase did not answer', { cause: error });
 }
 
+/** Rejects with the SDK's own error. */
+export async function readDocument(firestore: Firestore, path: string) {
+  const snapshot = await getDoc(doc(firestore, path));
+  return snapshot.exists() ? decodeDocument(snapshot.id, snapshot.data()) : undefined;
+}
+
 type RestRequests = Pick<
   RemoteStore,
   'fetchDocument' | 'fetchDocuments' | 'countDocuments' | 'commitWrites'
@@ -75,8 +81,7 @@ export function createRestRequests(firestore: Firestore): RestRequests {
   return {
     async fetchDocument(path) {
       try {
-        const snapshot = await getDoc(doc(firestore, path));
-        return snapshot.exists() ? decodeDocument(snapshot.id, snapshot.data()) : undefined;
+        return await readDocument(firestore, path);
       } catch (error) {
         return getErrorCode(error) === 'permission-denied' ? undefined : rethrowRequestError(error);
       }

@@ -41,6 +41,9 @@ export class Connection {
     while (!this.isStopped) {
       this.controller = new AbortController();
       const { signal } = this.controller;
+      // Created before the attempt, so that `probeNow` during an attempt that hangs skips the backoff.
+      const retryEvent = new AutoResetEvent();
+      this.probeEvent = retryEvent;
       try {
         const serverTime = await this.checkAccount({ refreshToken: true });
         this.setStatus('online');
@@ -51,8 +54,8 @@ export class Connection {
         if (!(error instanceof RemoteUnavailableError)) reportError('sync with the server', error);
         this.setStatus('offline');
         this.failureCount += 1;
-        this.probeEvent = new AutoResetEvent();
-        await this.probeEvent.wait(getBackoffDelay(this.failureCount, getRandomFraction()));
+        this.probeEvent = retryEvent;
+        await retryEvent.wait(getBackoffDelay(this.failureCount, getRandomFraction()));
       }
     }
   }

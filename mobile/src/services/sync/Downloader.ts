@@ -1,10 +1,5 @@
-import {
-  COLLECTION_NAMES,
-  COLLECTIONS,
-  type CollectionName,
-} from '@sampan/domain/records/collections';
+import { COLLECTIONS, type CollectionName } from '@sampan/domain/records/collections';
 import type { QueryFilter } from '@sampan/domain/records/query';
-import { isManager } from '@sampan/domain/staff/policy';
 import { MINUTE_MS } from '@sampan/domain/time/durations';
 
 import type { RemoteSnapshot, RemoteStore } from './ports';
@@ -29,7 +24,6 @@ interface DownloaderDependencies {
 
 /** Keeps a replica current: a paged initial load, then one delta listener per collection. */
 export class Downloader {
-  private readonly collections: CollectionName[];
   private readonly liveCollections = new Set<CollectionName>();
   /** Lets an initial load resume after a reconnect. */
   private readonly loadProgress = new Map<
@@ -37,30 +31,32 @@ export class Downloader {
     { cursor: PageCursor; loadedCount: number }
   >();
 
-  constructor(private readonly dependencies: DownloaderDependencies) {
-    // A manager never loses access to a record.
-    const skipsRevocations = isManager(dependencies.replica.actor);
-    this.collections = COLLECTION_NAMES.filter(
-      (collection) => !(skipsRevocations && collection === 'revocations'),
-    );
-  }
+  constructor(private readonly dependencies: DownloaderDependencies) {}
 
   get isCurrent(): boolean {
-    return this.liveCollections.size === this.collections.length;
+    return this.liveCollections.size === this.dependencies.replica.syncedCollections.length;
   }
 
   /** Resolves when `signal` aborts, and rejects when a page or a listener fails. */
   async run(serverTime: number, signal: AbortSignal): Promise<void> {
-    for (const collection of this.collections) {
-      this.dependencies.replica.collections[collection].cursor ??= serverTime;
-    }
+    const { replica } = this.dependencies;
+    const listenerClosers: (() => void)[] = [];
+    signal.addEventListener('abort', () => {
+      for (const closeListener of listenerClosers) closeListener();
+      this.liveCollections.clear();
+    });
+
     await Promise.all(
-      this.collections.map(async (collection) => {
-        const state = this.dependencies.replica.collections[collection];
+      replica.syncedCollections.map(async (collection) => {
+        const state = replica.collections[collection];
+        state.cursor ??= serverTime;
         while (!state.coverage.isLoaded && !signal.aborted) {
           await this.loadNextPage(collection, serverTime, signal);
         }
-        if (!signal.aborted) await this.listen(collection, serverTime, signal);
+        if (signal.aborted) return;
+        await new Promise<void>((resolve, reject) => {
+          listenerClosers.push(this.listen(collection, serverTime, reject), resolve);
+        });
       }),
     );
   }
@@ -84,29 +80,21 @@ export class Downloader {
     if (cursor && loadedCount < maxCount) {
       this.loadProgress.set(collection, { cursor, loadedCount });
     } else {
-      const state = replica.collections[collection];
-      state.coverage = { isLoaded: true, completeAfter: cursor?.completeAfter ?? ageLimit };
+      const completeAfter = cursor?.completeAfter ?? ageLimit;
+      replica.collections[collection].coverage = { isLoaded: true, completeAfter };
       // A reload can widen the window, which makes records that were only in memory storable.
-      for (const id of state.records.keys()) state.dirtyIds.add(id);
+      replica.markAllDirty(collection);
     }
     onPageLoaded();
   }
 
-  private listen(collection: CollectionName, serverTime: number, signal: AbortSignal) {
+  private listen(collection: CollectionName, serverTime: number, onError: (error: Error) => void) {
     const { remote, replica, reader } = this.dependencies;
     const cursor = replica.collections[collection].cursor ?? serverTime;
     const query = reader.buildQuery(collection, [['syncAt', '>', cursor - CURSOR_OVERLAP_MS]]);
-
-    return new Promise<void>((resolve, reject) => {
-      const unsubscribe = remote.listen(query, {
-        onSnapshot: (snapshot) => this.applySnapshot(collection, snapshot, serverTime),
-        onError: reject,
-      });
-      signal.addEventListener('abort', () => {
-        unsubscribe();
-        this.liveCollections.delete(collection);
-        resolve();
-      });
+    return remote.listen(query, {
+      onSnapshot: (snapshot) => this.applySnapshot(collection, snapshot, serverTime),
+      onError,
     });
   }
 

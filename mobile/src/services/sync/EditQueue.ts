@@ -29,6 +29,22 @@ export interface CorruptEntry {
   text: string;
 }
 
+/** The entry of `editId`, then each later entry that mentions a record that these would create. */
+function findWithDependents(entries: readonly QueueEntry[], editId: string): QueueEntry[] {
+  const createdRecordIds: string[] = [];
+  const mentionsCreatedRecord = ({ payload }: Edit) =>
+    createdRecordIds.some((recordId) => JSON.stringify(payload).includes(`"${recordId}"`));
+
+  const foundEntries: QueueEntry[] = [];
+  for (const entry of entries) {
+    if (entry.edit.id !== editId && !mentionsCreatedRecord(entry.edit)) continue;
+    foundEntries.push(entry);
+    const createdId = getCreatedRecordId(entry.edit.payload);
+    if (createdId) createdRecordIds.push(createdId);
+  }
+  return foundEntries;
+}
+
 /** One person's pending and not-saved edits, each under its own storage key. */
 export class EditQueue {
   /** The three lists are replaced on every change and never mutated. */
@@ -62,20 +78,17 @@ export class EditQueue {
     this.corruptEntries = corruptEntries;
   }
 
-  /** Resolves once the edit is stored. A not-saved entry with the same id becomes pending again. */
+  /** Resolves once the edit is stored. */
   append(edit: Edit, label: string): Promise<void> {
+    return this.executor.run(() => this.writePendingEntry(edit, label));
+  }
+
+  /** Moves a not-saved edit, and the edits that depend on it, to the end of the pending list. */
+  requeue(editId: string): Promise<void> {
     return this.executor.run(async () => {
-      this.lastSequence += 1;
-      const entry: QueueEntry = {
-        formatVersion: QUEUE_FORMAT_VERSION,
-        sequence: this.lastSequence,
-        edit,
-        label,
-        notSavedReason: null,
-      };
-      await this.writeEntry(entry);
-      this.removeFromLists(edit.id);
-      this.pendingEntries = [...this.pendingEntries, entry];
+      for (const { edit, label } of findWithDependents(this.notSavedEntries, editId)) {
+        await this.writePendingEntry(edit, label);
+      }
     });
   }
 
@@ -89,7 +102,8 @@ export class EditQueue {
   /** Moves a pending edit, and the edits that depend on it, to the not-saved list. Returns them. */
   markNotSaved(editId: string, reason: NotSavedReason): Promise<QueueEntry[]> {
     return this.executor.run(async () => {
-      const movedEntries = this.findWithDependents(editId).map<QueueEntry>((entry, index) => ({
+      const entries = findWithDependents(this.pendingEntries, editId);
+      const movedEntries = entries.map<QueueEntry>((entry, index) => ({
         ...entry,
         notSavedReason: index === 0 ? reason : 'dependencyNotSaved',
       }));
@@ -106,19 +120,18 @@ export class EditQueue {
     return this.executor.run(() => Promise.resolve());
   }
 
-  private findWithDependents(editId: string): QueueEntry[] {
-    const missingRecordIds: string[] = [];
-    const mentionsMissingRecord = ({ payload }: Edit) =>
-      missingRecordIds.some((recordId) => JSON.stringify(payload).includes(`"${recordId}"`));
-
-    const entries: QueueEntry[] = [];
-    for (const entry of this.pendingEntries) {
-      if (entry.edit.id !== editId && !mentionsMissingRecord(entry.edit)) continue;
-      entries.push(entry);
-      const createdId = getCreatedRecordId(entry.edit.payload);
-      if (createdId) missingRecordIds.push(createdId);
-    }
-    return entries;
+  private async writePendingEntry(edit: Edit, label: string): Promise<void> {
+    this.lastSequence += 1;
+    const entry: QueueEntry = {
+      formatVersion: QUEUE_FORMAT_VERSION,
+      sequence: this.lastSequence,
+      edit,
+      label,
+      notSavedReason: null,
+    };
+    await this.writeEntry(entry);
+    this.removeFromLists(edit.id);
+    this.pendingEntries = [...this.pendingEntries, entry];
   }
 
   private writeEntry(entry: QueueEntry): Promise<void> {

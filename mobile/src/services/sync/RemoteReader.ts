@@ -5,6 +5,7 @@ import {
 } from '@sampan/domain/records/collections';
 import type { DocumentData } from '@sampan/domain/records/documentCodec';
 import {
+  canView,
   getVisibilityFilters,
   type QueryFilter,
   type QuerySpec,
@@ -67,9 +68,15 @@ export class RemoteReader {
   }
 
   async fetchRecord(key: RecordKey): Promise<void> {
+    const { actor, syncedCollections } = this.replica;
+    if (!syncedCollections.includes(key.collection)) return;
+
     const request = this.remote.fetchDocument(getRecordPath(key));
     const document = await withTimeout(request, REQUEST_TIMEOUT_MS);
-    if (document) this.mergeDocuments(key.collection, [document]);
+    // The server answers for the caller's current role, which can be higher than the replica's.
+    if (document && canView(actor, key.collection, document)) {
+      this.mergeDocuments(key.collection, [document]);
+    }
   }
 
   countRecords(collection: CollectionName, filters: QueryFilter[]): Promise<number> {

@@ -8,7 +8,7 @@ import {
 } from '@sampan/domain/records/collections';
 import { getRevocationId } from '@sampan/domain/records/revocation';
 import type { Coverage } from '@sampan/domain/records/tables';
-import type { Actor } from '@sampan/domain/staff/policy';
+import { isManager, type Actor } from '@sampan/domain/staff/policy';
 
 export interface ReplicaCollection {
   /** Includes tombstones, and records outside the window that paging or a listener delivered. */
@@ -32,7 +32,14 @@ export class Replica {
     coverage: { isLoaded: false, completeAfter: null },
   }));
 
-  constructor(readonly actor: Actor) {}
+  /** A manager never loses access, so a revocation that names one must not drop any record. */
+  readonly syncedCollections: readonly CollectionName[];
+
+  constructor(readonly actor: Actor) {
+    this.syncedCollections = COLLECTION_NAMES.filter(
+      (collection) => collection !== 'revocations' || !isManager(actor),
+    );
+  }
 
   readonly getRecord = <Name extends CollectionName>(collection: Name, id: string) =>
     this.collections[collection].records.get(id) as StoredRecord<Name> | undefined;
@@ -52,6 +59,11 @@ export class Replica {
   removeRecord(collection: CollectionName, id: string): void {
     this.collections[collection].records.delete(id);
     this.markChanged(collection, id);
+  }
+
+  markAllDirty(collection: CollectionName): void {
+    const { records, dirtyIds } = this.collections[collection];
+    for (const id of records.keys()) dirtyIds.add(id);
   }
 
   removeRevokedRecords(): void {

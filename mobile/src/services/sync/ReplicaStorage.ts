@@ -42,10 +42,13 @@ export async function removeStoredReplica(storage: KeyValueStorage, userId: stri
 export class ReplicaStorage {
   /** Device time at which the replica was last known to be current. */
   lastSyncAt: number | null = null;
+  /** True from a failed save or an eviction until a save succeeds. */
+  isFull = false;
   private readonly executor = new SerialExecutor();
   private readonly shardCounts = new Map<CollectionName, number>();
   private readonly corruptCollections = new Set<CollectionName>();
   private narrowedManifest: Manifest | undefined;
+  private writtenManifestText: string | undefined;
   private hasUnusedShards = true;
   private isClosed = false;
 
@@ -55,11 +58,17 @@ export class ReplicaStorage {
     private readonly reportError: ErrorReporter,
   ) {}
 
-  /** A replica of another role or format version is removed, and downloaded again. */
+  /** Never rejects. A replica of another role or format version is removed, and downloaded again. */
   async load(): Promise<void> {
     const { id: userId, role } = this.replica.actor;
-    const manifest = await readStoredJson(this.storage, getManifestKey(userId), manifestSchema);
-    if (manifest?.role !== role) return removeStoredReplica(this.storage, userId);
+    const reportError = (error: unknown) => this.reportError('open the stored replica', error);
+    const manifest = await readStoredJson(
+      this.storage,
+      getManifestKey(userId),
+      manifestSchema,
+    ).catch(reportError);
+    if (manifest?.role !== role)
+      return removeStoredReplica(this.storage, userId).catch(reportError);
 
     this.lastSyncAt = manifest.lastSyncAt;
     await Promise.all(COLLECTION_NAMES.map((name) => this.loadCollection(name, manifest)));
@@ -68,21 +77,17 @@ export class ReplicaStorage {
     this.narrowedManifest = this.buildManifest();
   }
 
-  save(): Promise<void> {
+  /** While `isFull`, it writes only with `retryIfFull`, since an attempt may serialize every record. */
+  save({ retryIfFull }: { retryIfFull: boolean }): Promise<void> {
     return this.executor.run(async () => {
-      if (this.isClosed) return;
-      if (this.narrowedManifest) await this.writeManifest(this.narrowedManifest);
-      this.narrowedManifest = undefined;
-
-      // Cursors are read first: records that arrive during the writes only make shards newer.
-      const manifest = this.buildManifest();
-      for (const collection of COLLECTION_NAMES) {
-        await this.writeShards(collection);
-        const entry = manifest.collections[collection];
-        if (entry) entry.shardCount = this.shardCounts.get(collection) ?? 0;
+      if (this.isClosed || (this.isFull && !retryIfFull)) return;
+      try {
+        await this.writeChanges();
+        this.isFull = false;
+      } catch (error) {
+        this.isFull = true;
+        throw error;
       }
-      await this.writeManifest(manifest);
-      if (this.hasUnusedShards) await this.removeUnusedShards();
     });
   }
 
@@ -93,9 +98,16 @@ export class ReplicaStorage {
     });
   }
 
-  async closeAndRemove(): Promise<void> {
-    await this.close();
-    await removeStoredReplica(this.storage, this.replica.actor.id);
+  /** Frees the space of the stored replica. A later save writes all of it again. */
+  evict(): Promise<void> {
+    return this.executor.run(async () => {
+      this.isFull = true;
+      this.shardCounts.clear();
+      this.narrowedManifest = undefined;
+      this.writtenManifestText = undefined;
+      for (const collection of COLLECTION_NAMES) this.replica.markAllDirty(collection);
+      await removeStoredReplica(this.storage, this.replica.actor.id);
+    });
   }
 
   private async loadCollection(collection: CollectionName, manifest: Manifest): Promise<void> {
@@ -104,20 +116,40 @@ export class ReplicaStorage {
 
     const state = this.replica.collections[collection];
     this.shardCounts.set(collection, entry.shardCount);
-    for (const text of await this.storage.getItems(this.listShardKeys(collection))) {
+    const markCorrupt = (error: unknown) => {
+      this.reportError(`read a stored shard of ${collection}`, error);
+      this.corruptCollections.add(collection);
+    };
+    const texts = await this.storage.getItems(this.listShardKeys(collection)).catch(markCorrupt);
+    for (const text of texts ?? []) {
       try {
         for (const record of parseShard(collection, text)) state.records.set(record.id, record);
       } catch (error) {
-        this.reportError(`parse a stored shard of ${collection}`, error);
-        this.corruptCollections.add(collection);
+        markCorrupt(error);
       }
     }
+    state.version += 1;
     // The cursor survives corruption, so that the intact shards still receive their deletions.
     state.cursor = entry.cursor;
     state.coverage = {
       isLoaded: entry.isLoaded && !this.corruptCollections.has(collection),
       completeAfter: entry.completeAfter,
     };
+  }
+
+  private async writeChanges(): Promise<void> {
+    if (this.narrowedManifest) await this.writeManifest(this.narrowedManifest);
+    this.narrowedManifest = undefined;
+
+    // Cursors are read first: records that arrive during the writes only make shards newer.
+    const manifest = this.buildManifest();
+    for (const collection of COLLECTION_NAMES) {
+      await this.writeShards(collection);
+      const entry = manifest.collections[collection];
+      if (entry) entry.shardCount = this.shardCounts.get(collection) ?? 0;
+    }
+    await this.writeManifest(manifest);
+    if (this.hasUnusedShards) await this.removeUnusedShards();
   }
 
   private async writeShards(collection: CollectionName): Promise<void> {
@@ -174,8 +206,12 @@ export class ReplicaStorage {
     };
   }
 
-  private writeManifest(manifest: Manifest): Promise<void> {
-    return this.storage.setItem(getManifestKey(this.replica.actor.id), JSON.stringify(manifest));
+  private async writeManifest(manifest: Manifest): Promise<void> {
+    const text = JSON.stringify(manifest);
+    // An idle browser tab that stops after another took over must not overwrite the newer manifest.
+    if (text === this.writtenManifestText) return;
+    await this.storage.setItem(getManifestKey(this.replica.actor.id), text);
+    this.writtenManifestText = text;
   }
 
   private listShardKeys(collection: CollectionName): string[] {

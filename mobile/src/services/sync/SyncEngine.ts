@@ -3,6 +3,7 @@ import { isLiveRecord, type CollectionName } from '@sampan/domain/records/collec
 import type { QueryFilter } from '@sampan/domain/records/query';
 import type { RecordKey } from '@sampan/domain/records/writes';
 import type { Actor } from '@sampan/domain/staff/policy';
+import { SECOND_MS } from '@sampan/domain/time/durations';
 
 import { Connection, type ConnectionStatus } from './Connection';
 import { Downloader } from './Downloader';
@@ -20,6 +21,7 @@ import { Uploader } from './Uploader';
 
 const NOTIFY_DELAY_MS = 16;
 const SAVE_DELAY_MS = 50;
+const SAVE_RETRY_DELAY_MS = 30 * SECOND_MS;
 
 export interface SyncDependencies {
   actor: Actor;
@@ -59,9 +61,11 @@ export class SyncEngine {
   private readonly uploader: Uploader;
   private readonly connection: Connection;
   private readonly saveTask = createThrottledTask(() => void this.saveReplica(), SAVE_DELAY_MS);
+  private readonly saveRetryTask = createThrottledTask(
+    () => void this.saveReplica({ retryIfFull: true }),
+    SAVE_RETRY_DELAY_MS,
+  );
   private readonly notifyTask;
-  private isReplicaEvicted = false;
-  private hasSaveFailed = false;
 
   constructor(private readonly dependencies: SyncDependencies) {
     const { actor, storage, remote, getCurrentTime, reportError, onStateChanged } = dependencies;
@@ -87,7 +91,8 @@ export class SyncEngine {
     this.uploader = new Uploader({
       ...dependencies,
       queue: this.queue,
-      sendEdit: (edit) => sendEdit({ remote, replica, reader }, edit, getCurrentTime()),
+      sendEdit: (edit, signal) =>
+        sendEdit({ remote, replica, reader }, edit, getCurrentTime(), signal),
       checkConnection: async () => void (await this.connection.checkAccount()),
       saveReplica: () => this.saveReplica(),
       onQueueChanged: scheduleNotification,
@@ -103,10 +108,7 @@ export class SyncEngine {
 
   /** Reads the stored replica and queue. It never waits for the network. */
   async load(): Promise<void> {
-    await Promise.all([
-      this.queue.load(),
-      this.replicaStorage.load().catch((error: unknown) => this.evictReplica(error)),
-    ]);
+    await Promise.all([this.queue.load(), this.replicaStorage.load()]);
   }
 
   start(): void {
@@ -117,6 +119,7 @@ export class SyncEngine {
   async stop(): Promise<void> {
     this.connection.stop();
     this.saveTask.dispose();
+    this.saveRetryTask.dispose();
     this.notifyTask.dispose();
     await Promise.all([this.saveReplica(), this.queue.waitForWrites()]);
     await this.replicaStorage.close();
@@ -132,7 +135,7 @@ export class SyncEngine {
       notSavedEntries,
       corruptEntries,
       stuckEditId: this.uploader.stuckEditId,
-      isStorageFull: this.isReplicaEvicted || this.hasSaveFailed,
+      isStorageFull: this.replicaStorage.isFull,
     };
   }
 
@@ -152,8 +155,9 @@ export class SyncEngine {
     return this.changeQueue(this.queue.markNotSaved(editId, 'setAside'));
   }
 
-  retryEdit({ edit, label }: QueueEntry): Promise<void> {
-    return this.changeQueue(this.queue.append(edit, label));
+  /** Queues a not-saved edit and its dependents again, under the same ids. */
+  retryEdit({ edit }: QueueEntry): Promise<void> {
+    return this.changeQueue(this.queue.requeue(edit.id));
   }
 
   dismissEdit(editId: string): Promise<void> {
@@ -209,21 +213,21 @@ export class SyncEngine {
   }
 
   /** Never rejects: the server holds every replicated record, so a failure loses nothing. */
-  private async saveReplica(): Promise<void> {
+  private async saveReplica(options = { retryIfFull: false }): Promise<void> {
+    const wasFull = this.replicaStorage.isFull;
     try {
-      await this.replicaStorage.save();
-      this.hasSaveFailed = false;
+      await this.replicaStorage.save(options);
     } catch (error) {
       this.dependencies.reportError('store the replica', error);
-      this.hasSaveFailed = true;
-      this.notifyTask.schedule();
+      this.saveRetryTask.schedule();
     }
+    if (this.replicaStorage.isFull !== wasFull) this.notifyTask.schedule();
   }
 
   private async evictReplica(cause: unknown): Promise<void> {
     this.dependencies.reportError('use device storage', cause);
-    this.isReplicaEvicted = true;
+    this.saveRetryTask.schedule();
+    await this.replicaStorage.evict();
     this.notifyTask.schedule();
-    await this.replicaStorage.closeAndRemove();
   }
 }

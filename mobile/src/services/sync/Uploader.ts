@@ -8,7 +8,7 @@ const STUCK_FAILURE_COUNT = 3;
 
 interface UploaderDependencies {
   queue: EditQueue;
-  sendEdit: (edit: Edit) => Promise<EditResult>;
+  sendEdit: (edit: Edit, signal: AbortSignal) => Promise<EditResult>;
   /** Rejects when Firebase does not answer or the account has changed. */
   checkConnection: () => Promise<void>;
   saveReplica: () => Promise<void>;
@@ -64,7 +64,7 @@ export class Uploader {
 
   private async processEdit(edit: Edit, signal: AbortSignal): Promise<void> {
     const { queue, sendEdit, saveReplica, onQueueChanged, onEditsRejected } = this.dependencies;
-    const result = await sendEdit(edit);
+    const result = await sendEdit(edit, signal);
     // The next connection sends the edit again, and its receipt makes that harmless.
     if (signal.aborted) return;
 
@@ -75,6 +75,7 @@ export class Uploader {
     } else {
       // In this order, so that a restart in between still shows the edit's result.
       await saveReplica();
+      if (signal.aborted) return;
       await queue.remove(edit.id);
     }
     this.failure = undefined;

@@ -1,6 +1,7 @@
 import { createReceiptWrite, type Edit, type EditResult } from '@sampan/domain/edits/edit';
 import { toDocumentWrite } from '@sampan/domain/records/writes';
 
+import { RemoteUnavailableError } from './errors';
 import { tryPlanEdit } from './overlay';
 import type { RemoteStore } from './ports';
 import type { RemoteReader } from './RemoteReader';
@@ -12,6 +13,7 @@ export async function sendEdit(
   { remote, replica, reader }: { remote: RemoteStore; replica: Replica; reader: RemoteReader },
   edit: Edit,
   now: number,
+  signal: AbortSignal,
 ): Promise<EditResult> {
   const { actor, getRecord } = replica;
   const plan = tryPlanEdit(edit.payload, { actor, now, getRecord });
@@ -22,6 +24,8 @@ export async function sendEdit(
     const outcome = await withTimeout(remote.commitWrites(writes), REQUEST_TIMEOUT_MS);
     if (outcome === 'committed') result = { status: 'applied' };
   }
+  // By now the edit may have been dismissed, or another person may have signed in.
+  if (signal.aborted) throw new RemoteUnavailableError('The connection was closed');
   // "Denied" can also mean already applied or a stale viewer list, so the callable decides.
   result ??= await withTimeout(remote.submitEdit(edit), REQUEST_TIMEOUT_MS);
 
