@@ -1,4 +1,9 @@
-import { LEVELS, SOURCES, type CustomerFields } from '@sampan/domain/customers/schema';
+import {
+  LEVELS,
+  SOURCES,
+  type Customer,
+  type CustomerFields,
+} from '@sampan/domain/customers/schema';
 import { useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,13 +16,18 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { useDateFormatter } from '../../config/dateFormat';
 import { EMAIL_INPUT_PROPS, FormField, FormTextField } from '../shared/formFields';
 import { StaffField, StaffListField } from '../shared/staffPickers';
+import { DuplicateWarning } from './DuplicateWarning';
 import { PhoneField } from './PhoneField';
 
-type CustomerForm = UseFormReturn<CustomerFields, unknown, CustomerFields>;
+interface CustomerFormProps {
+  form: UseFormReturn<CustomerFields, unknown, CustomerFields>;
+  /** Undefined for a new customer. */
+  customer?: Customer;
+}
 
 const EXTRA_FIELDS = ['otherName', 'otherPhone', 'wechatId', 'notes', 'noMarketingAt'] as const;
 
-function ExtraFields({ form: { control } }: { form: CustomerForm }) {
+function ExtraFields({ form: { control }, customer }: CustomerFormProps) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   return (
@@ -29,6 +39,7 @@ function ExtraFields({ form: { control } }: { form: CustomerForm }) {
         autoCapitalize="words"
       />
       <PhoneField control={control} name="otherPhone" label={t('customers.fields.otherPhone')} />
+      <DuplicateWarning control={control} name="otherPhone" customer={customer} />
       <FormTextField
         control={control}
         name="wechatId"
@@ -57,11 +68,9 @@ function ExtraFields({ form: { control } }: { form: CustomerForm }) {
 
 export function CustomerFormFields({
   form,
+  customer,
   canAssign,
-}: {
-  form: CustomerForm;
-  canAssign: boolean;
-}) {
+}: CustomerFormProps & { canAssign: boolean }) {
   const { t } = useTranslation();
   const { control } = form;
   const ownerId = useWatch({ control, name: 'ownerId' });
@@ -84,12 +93,14 @@ export function CustomerFormFields({
         autoCapitalize="words"
       />
       <PhoneField control={control} name="phone" label={t('customers.fields.phone')} />
+      <DuplicateWarning control={control} name="phone" customer={customer} />
       <FormTextField
         {...EMAIL_INPUT_PROPS}
         control={control}
         name="email"
         label={t('customers.fields.email')}
       />
+      <DuplicateWarning control={control} name="email" customer={customer} />
       <Row gap="md">
         <Column fill>
           <FormField control={control} name="source">

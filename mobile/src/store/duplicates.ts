@@ -1,0 +1,36 @@
+import type { Customer } from '@sampan/domain/customers/schema';
+import {
+  CONTACT_FIELDS,
+  findDuplicateOwnersContract,
+  type Contact,
+} from '@sampan/domain/duplicates/api';
+import { useCallback, useMemo } from 'react';
+
+import { useTable } from './records';
+import { useSession } from './session/hooks';
+import { useRemoteValue, type RemoteValue } from './useRemoteValue';
+
+/** The customers in the replica that have the contact, other than `excludedId`. */
+export function useVisibleDuplicates({ kind, value }: Contact, excludedId?: string): Customer[] {
+  const customers = useTable('customers');
+  return useMemo(
+    () =>
+      [...customers.values()].filter(
+        (customer) =>
+          customer.id !== excludedId &&
+          CONTACT_FIELDS[kind].some((field) => customer[field] === value),
+      ),
+    [customers, kind, value, excludedId],
+  );
+}
+
+/** The owners of the customers that have the contact and that this person cannot see. */
+export function useDuplicateOwners({ kind, value }: Contact): RemoteValue<{ ownerIds: string[] }> {
+  const { callFunction } = useSession();
+  return useRemoteValue(
+    useCallback(
+      () => callFunction(findDuplicateOwnersContract, { kind, value }),
+      [callFunction, kind, value],
+    ),
+  );
+}
