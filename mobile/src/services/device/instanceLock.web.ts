@@ -6,23 +6,13 @@ const RELOAD_TIMEOUT_MS = 500;
 /** A frozen background tab cannot release the lock, so it is stolen after this time. */
 const TAKE_OVER_TIMEOUT_MS = 3000;
 
-/** Set while this page holds the lock, which belongs to the page and not to one caller. */
-let holder: InstanceLockRequest | undefined;
-
-async function stopHolder(): Promise<void> {
-  const previousHolder = holder;
-  holder = undefined;
-  await previousHolder?.onReleaseRequested();
-}
-
-function requestLock(options: LockOptions, request: InstanceLockRequest) {
+function requestLock(options: LockOptions, onReleaseRequested: () => Promise<void>) {
   return new Promise<boolean>((resolve, reject) => {
     const channel = new BroadcastChannel(LOCK_NAME);
     const holdLock = async () => {
-      holder = request;
       resolve(true);
       await new Promise((onMessage) => channel.addEventListener('message', onMessage));
-      await stopHolder();
+      await onReleaseRequested();
     };
     navigator.locks
       .request(LOCK_NAME, options, holdLock)
@@ -30,7 +20,7 @@ function requestLock(options: LockOptions, request: InstanceLockRequest) {
         const errorName = error instanceof DOMException ? error.name : undefined;
         if (errorName === 'TimeoutError') return resolve(false);
         const wasStolen = errorName === 'AbortError';
-        return wasStolen ? stopHolder() : reject(error);
+        return wasStolen ? onReleaseRequested() : reject(error);
       })
       .finally(() => channel.close());
   });
@@ -38,16 +28,15 @@ function requestLock(options: LockOptions, request: InstanceLockRequest) {
 
 /** One tab at a time may use storage, or two would send and overwrite the same queue and replica. */
 export async function acquireInstanceLock(request: InstanceLockRequest): Promise<boolean> {
-  if (holder) {
-    holder = request;
-    return true;
-  }
   const waitForLock = (timeoutMs: number) =>
-    requestLock({ signal: AbortSignal.timeout(timeoutMs) }, request);
+    requestLock({ signal: AbortSignal.timeout(timeoutMs) }, request.onReleaseRequested);
   if (!request.takeOver) return waitForLock(RELOAD_TIMEOUT_MS);
 
   const channel = new BroadcastChannel(LOCK_NAME);
   channel.postMessage('release');
   channel.close();
-  return (await waitForLock(TAKE_OVER_TIMEOUT_MS)) || requestLock({ steal: true }, request);
+  return (
+    (await waitForLock(TAKE_OVER_TIMEOUT_MS)) ||
+    requestLock({ steal: true }, request.onReleaseRequested)
+  );
 }
