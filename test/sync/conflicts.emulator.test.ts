@@ -1,0 +1,4 @@
+import { defineConflictScenarios } from './conflictScenarios';
+import { startEmulatorServer } from './support/emulatorServer';
+
+defineConflictScenarios(startEmulatorServer);

@@ -1,0 +1,4 @@
+import { defineConflictScenarios } from './conflictScenarios';
+import { startMemoryServer } from './support/memoryServer';
+
+defineConflictScenarios(startMemoryServer);
