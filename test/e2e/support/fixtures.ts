@@ -1,7 +1,9 @@
 import { test as baseTest, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 
+import { assertQueryIndexed } from '../../../dev/backend/compositeIndexes';
 import { resetServer } from '../../support/server';
 import { signIn } from './actions';
+import { parseQueryRequest } from './queryRequests';
 
 interface Fixtures {
   /** Opens the app on a new device, signed in as `account` if one is given. */
@@ -21,10 +23,12 @@ export const test = baseTest.extend<Fixtures>({
   async openApp({ browser }, runTest) {
     const contexts = [];
     const uncaughtErrors = [];
+    const queries = [];
     await runTest(async (account, contextOptions) => {
       const context = await browser.newContext(contextOptions);
       contexts.push(context);
       context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
+      context.on('request', (request) => queries.push(...parseQueryRequest(request)));
       const page = await context.newPage();
       await page.goto('/');
       if (account) await signIn(page, account);
@@ -32,6 +36,7 @@ export const test = baseTest.extend<Fixtures>({
     });
     await Promise.all(contexts.map((context) => context.close()));
     expect(uncaughtErrors).toEqual([]);
+    queries.forEach(assertQueryIndexed);
   },
 });
 

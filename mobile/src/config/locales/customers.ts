@@ -50,7 +50,8 @@ export const customerMessages = defineMessages({
     added: 'Added',
     deleted: 'Customer deleted',
     deleteTitle: 'Delete {{name}}?',
-    deleteMessage: 'This also deletes {{followUps}} and {{services}}. Schedule entries are kept.',
+    deleteMessage:
+      'This also deletes {{followUps}} and {{services}}. For 30 days it can be restored from Recently deleted.',
     followUpCount_one: '{{count, number}} follow-up',
     followUpCount_other: '{{count, number}} follow-ups',
     minimumFollowUpCount: 'all its follow-ups ({{heldCount, number}} or more)',
@@ -109,7 +110,7 @@ export const customerMessages = defineMessages({
     added: '加入日期',
     deleted: '已刪除客戶',
     deleteTitle: '刪除 {{name}}？',
-    deleteMessage: '{{followUps}}及 {{services}}會一併刪除，日程則會保留。',
+    deleteMessage: '{{followUps}}及 {{services}}會一併刪除。30 日內可從「最近刪除」還原。',
     followUpCount_other: '{{count, number}} 項跟進記錄',
     minimumFollowUpCount: '所有跟進記錄（最少 {{heldCount, number}} 項）',
     serviceCount_other: '{{count, number}} 項服務',

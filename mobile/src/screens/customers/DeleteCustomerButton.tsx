@@ -1,4 +1,5 @@
 import type { Customer } from '@sampan/domain/customers/schema';
+import { getEqualityFilters } from '@sampan/domain/records/query';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,35 +12,29 @@ import { useSession } from '../../store/session/hooks';
 import { useRemoteValue } from '../../store/useRemoteValue';
 import { useAction } from '../shared/useAction';
 
-/** Counts the follow-ups in the window on the device, and the older ones on the server. */
+/** The server counts the follow-ups when the device may not hold all of them. */
 function useDeletionMessage(customerId: string): string {
   const { t } = useTranslation();
   const { engine } = useSession();
   const { isLoaded, completeAfter } = useCoverage('followUps');
-  const countOlderFollowUps = useCallback(async () => {
-    if (completeAfter === null) return 0;
-    return engine.countRecords('followUps', [
-      ['customerId', '==', customerId],
-      ['occurredAt', '<=', completeAfter],
-    ]);
-  }, [engine, customerId, completeAfter]);
-  const remoteCount = useRemoteValue(countOlderFollowUps).value;
-  const olderCount = completeAfter === null ? 0 : remoteCount;
+  const serverCount = useRemoteValue(
+    useCallback(
+      () => engine.countRecords('followUps', getEqualityFilters({ customerId, deleted: false })),
+      [engine, customerId],
+    ),
+  ).value;
 
-  const heldCount = [...useTable('followUps').values()].filter(
-    (followUp) =>
-      followUp.customerId === customerId && followUp.occurredAt > (completeAfter ?? -Infinity),
-  ).length;
-  const serviceCount = [...useTable('serviceRecords').values()].filter(
-    (service) => service.customerId === customerId,
-  ).length;
+  const countHeld = (table: ReadonlyMap<string, { customerId: string }>) =>
+    [...table.values()].filter((record) => record.customerId === customerId).length;
+  const heldCount = countHeld(useTable('followUps'));
+  const count = isLoaded && completeAfter === null ? heldCount : serverCount;
 
   return t('customers.deleteMessage', {
     followUps:
-      olderCount === undefined || !isLoaded
+      count === undefined
         ? t('customers.minimumFollowUpCount', { heldCount })
-        : t('customers.followUpCount', { count: heldCount + olderCount }),
-    services: t('customers.serviceCount', { count: serviceCount }),
+        : t('customers.followUpCount', { count }),
+    services: t('customers.serviceCount', { count: countHeld(useTable('serviceRecords')) }),
   });
 }
 
