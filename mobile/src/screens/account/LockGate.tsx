@@ -18,7 +18,8 @@ function BackgroundGuard() {
   const [isInBackground, setIsInBackground] = useState(false);
 
   useEffect(() => {
-    let backgroundedAt: number | undefined;
+    // A change of role remounts the session, possibly in the background.
+    let backgroundedAt = AppState.currentState === 'background' ? Date.now() : undefined;
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'background') backgroundedAt ??= Date.now();
       if (state === 'active' && backgroundedAt !== undefined) {

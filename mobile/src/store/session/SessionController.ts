@@ -1,3 +1,4 @@
+import { RequestRejectedError } from '@sampan/domain/api/callable';
 import type { PasswordChange } from '@sampan/domain/staff/password';
 import { createStore } from 'zustand';
 
@@ -86,7 +87,13 @@ export class SessionController {
     const session = this.getSession();
     if (!session) throw new Error('repeatSignIn requires an open session');
 
-    await signInWithPassword(this.services.firebase, session.account.email, password);
+    try {
+      await signInWithPassword(this.services.firebase, session.account.email, password);
+    } catch (error) {
+      const isDisabled = error instanceof RequestRejectedError && error.reason === 'disabled';
+      if (isDisabled) await this.signOut('disabled');
+      throw error;
+    }
     await this.executor.run(async () => {
       await this.lock.recordPasswordSignIn();
       this.getSession()?.connect();
