@@ -1,5 +1,6 @@
 import type { FirebaseSettings } from '../config/environment';
 import { deviceBiometrics, type Biometrics } from './device/biometrics';
+import { deviceNotifications } from './device/notifications';
 import { createDeviceStorage } from './device/storage';
 import { createFirebaseClient, type FirebaseClient } from './firebase/client';
 import { createAuthPersistence } from './firebase/persistence';
@@ -10,6 +11,7 @@ export interface AppServices {
   firebase: FirebaseClient;
   storage: KeyValueStorage;
   biometrics: Biometrics;
+  getPushToken: () => Promise<string | null>;
 }
 
 export function createAppServices(settings: FirebaseSettings): AppServices {
@@ -17,5 +19,6 @@ export function createAppServices(settings: FirebaseSettings): AppServices {
     firebase: createFirebaseClient(settings, createAuthPersistence()),
     storage: createDeviceStorage(),
     biometrics: deviceBiometrics,
+    getPushToken: deviceNotifications.getPushToken,
   };
 }

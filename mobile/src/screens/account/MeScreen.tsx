@@ -6,6 +6,7 @@ import { ScrollScreen } from '../../components/ScrollScreen';
 import { getMenuGroups } from '../../navigation/menuGroups';
 import { useAppNavigation } from '../../navigation/routeTypes';
 import { useActor } from '../../store/session/hooks';
+import { NotificationsOffCallout } from '../notices/NotificationsOffCallout';
 import { BiometricSwitch } from './BiometricSwitch';
 import { LanguageSwitch } from './LanguageSwitch';
 import { ProfileCard } from './ProfileCard';
@@ -19,6 +20,7 @@ export function MeScreen() {
   return (
     <ScrollScreen>
       <ProfileCard />
+      <NotificationsOffCallout />
       <Section title={t('account.language')}>
         <LanguageSwitch />
       </Section>
