@@ -10,7 +10,10 @@ import {
 } from './common/cloudFunctions';
 import type { BackendModule } from './common/module';
 import { createAppVersionModule } from './modules/app-version';
+import { createDuplicatesModule } from './modules/duplicates';
 import { submitEdit } from './modules/edits/submitEdit';
+import { createExportModule } from './modules/export';
+import { createImportModule } from './modules/import';
 import type { NoticesContext } from './modules/notices';
 import { createLibraryModule } from './modules/library';
 import type { FileStore } from './modules/library/fileStore';
@@ -28,6 +31,9 @@ export function createModules(dependencies: BackendDependencies): BackendModule[
     createStaffModule(dependencies),
     createAppVersionModule(dependencies),
     createLibraryModule(dependencies),
+    createImportModule(dependencies),
+    createExportModule(dependencies),
+    createDuplicatesModule(dependencies),
   ];
 }
 

@@ -52,6 +52,7 @@ function listMenuItems(t: TFunction): MenuItem[] {
       group: 'management',
       minimumRole: 'manager',
     },
+    { route: 'Import', label: t('import.title'), icon: 'cloud-upload', group: 'work' },
     { route: 'Sync', label: t('sync.title'), icon: 'sync', group: 'work' },
     {
       route: 'Categories',
@@ -68,6 +69,13 @@ function listMenuItems(t: TFunction): MenuItem[] {
       group: 'account',
     },
     { route: 'ChangePassword', label: t('account.changePassword'), icon: 'key', group: 'account' },
+    {
+      route: 'Staff',
+      label: t('staff.title'),
+      icon: 'id-card',
+      group: 'management',
+      minimumRole: 'manager',
+    },
     {
       route: 'AppVersion',
       label: t('appVersion.title'),

@@ -36,6 +36,9 @@ export type ScreenParams = {
   Categories: { kind?: CategoryKind } | undefined;
   ProfileEdit: undefined;
   ChangePassword: undefined;
+  Staff: undefined;
+  StaffDetail: { staffId: string };
+  StaffInvite: undefined;
   AppVersion: undefined;
   UseTemplate: { customerId: string };
   Today: { reason?: CallReason } | undefined;
@@ -55,6 +58,7 @@ export type ScreenParams = {
   Templates: undefined;
   TemplateForm: { templateId?: string } | undefined;
   ColdRules: undefined;
+  Import: undefined;
   Sync: undefined;
 };
 

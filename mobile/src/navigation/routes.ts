@@ -17,6 +17,10 @@ import { DocumentCreateScreen, DocumentEditScreen } from '../screens/library/Doc
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { VideoDetailScreen } from '../screens/library/VideoDetailScreen';
 import { VideoCreateScreen, VideoEditScreen } from '../screens/library/VideoFormScreen';
+import { ImportScreen } from '../screens/import/ImportScreen';
+import { StaffDetailScreen } from '../screens/staff/StaffDetailScreen';
+import { StaffInviteScreen } from '../screens/staff/StaffInviteScreen';
+import { StaffScreen } from '../screens/staff/StaffScreen';
 import { SyncScreen } from '../screens/sync/SyncScreen';
 import { UseTemplateScreen } from '../screens/contact/UseTemplateScreen';
 import { HandOverScreen } from '../screens/hand-over/HandOverScreen';
@@ -166,6 +170,24 @@ export const SCREEN_ROUTES: Record<keyof ScreenParams, RouteDefinition> = {
     path: 'me/password',
     getTitle: (t) => t('account.changePassword'),
   },
+  Staff: {
+    component: StaffScreen,
+    path: 'staff',
+    getTitle: (t) => t('staff.title'),
+    minimumRole: 'manager',
+  },
+  StaffDetail: {
+    component: StaffDetailScreen,
+    path: 'staff/:staffId',
+    getTitle: (t) => t('staff.member'),
+    minimumRole: 'manager',
+  },
+  StaffInvite: {
+    component: StaffInviteScreen,
+    path: 'staff/new',
+    getTitle: (t) => t('staff.invite'),
+    minimumRole: 'manager',
+  },
   AppVersion: {
     component: AppVersionScreen,
     path: 'app-version',
@@ -252,6 +274,7 @@ export const SCREEN_ROUTES: Record<keyof ScreenParams, RouteDefinition> = {
     getTitle: (t) => t('today.coldRules'),
     minimumRole: 'manager',
   },
+  Import: { component: ImportScreen, path: 'import', getTitle: (t) => t('import.title') },
   Sync: { component: SyncScreen, path: 'sync', getTitle: (t) => t('sync.title') },
 };
 

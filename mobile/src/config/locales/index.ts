@@ -4,8 +4,11 @@ import { accountMessages } from './account';
 import { appVersionMessages } from './appVersion';
 import { commonMessages } from './common';
 import { customerMessages } from './customers';
+import { duplicateMessages } from './duplicates';
 import { errorMessages } from './errors';
+import { exportMessages } from './export';
 import { followUpMessages } from './followUps';
+import { importMessages } from './import';
 import { staffMessages } from './staff';
 import { libraryMessages } from './library';
 import { insightMessages } from './insights';
@@ -22,8 +25,11 @@ const MESSAGES_BY_SUBJECT = {
   appVersion: appVersionMessages,
   common: commonMessages,
   customers: customerMessages,
+  duplicates: duplicateMessages,
   errors: errorMessages,
+  export: exportMessages,
   followUps: followUpMessages,
+  import: importMessages,
   staff: staffMessages,
   library: libraryMessages,
   sync: syncMessages,

@@ -69,7 +69,11 @@ function CustomerEditForm({ customer }: { customer: Customer }) {
 
   return (
     <FormScreen form={form} onSubmit={updateCustomer} isDraftRestored={isDraftRestored}>
-      <CustomerFormFields form={form} canAssign={canManageCustomer(actor, customer)} />
+      <CustomerFormFields
+        form={form}
+        customer={customer}
+        canAssign={canManageCustomer(actor, customer)}
+      />
     </FormScreen>
   );
 }

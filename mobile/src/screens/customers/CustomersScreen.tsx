@@ -18,6 +18,7 @@ import { useCustomerSelection } from '../../store/handOver';
 import { useCoverage } from '../../store/records';
 import { useActor } from '../../store/session/hooks';
 import { CustomerSelectionList } from '../hand-over/CustomerSelectionList';
+import { ExportButton } from '../export/ExportButton';
 import { ListEmptyState } from '../shared/recordStates';
 import { TodayBlock } from '../today/TodayBlock';
 import { CustomerFilterChips } from './CustomerFilterChips';
@@ -74,15 +75,18 @@ export function CustomersScreen() {
         }
         onClear={isFiltered ? clearFilters : undefined}
         actions={
-          canManage &&
-          !isEmpty &&
-          !isSelecting && (
-            <IconButton
-              icon="checkbox-outline"
-              label={t('handOver.select')}
-              onPress={() => setSelectedIds([])}
-            />
-          )
+          <>
+            {customers.length > 0 && (
+              <ExportButton list={{ collection: 'customers', filters, query }} />
+            )}
+            {canManage && !isEmpty && !isSelecting && (
+              <IconButton
+                icon="checkbox-outline"
+                label={t('handOver.select')}
+                onPress={() => setSelectedIds([])}
+              />
+            )}
+          </>
         }
       >
         <CustomerFilterChips filters={filters} onChange={updateFilters} />
@@ -103,6 +107,11 @@ export function CustomersScreen() {
         )}
       >
         <Button icon="add" label={t('customers.add')} onPress={openForm} />
+        <Button
+          variant="text"
+          label={t('import.title')}
+          onPress={() => navigation.navigate('Import')}
+        />
       </StateView>
     </ListEmptyState>
   );

@@ -18,6 +18,7 @@ import { StateView } from '../../components/StateView';
 import { useAppNavigation } from '../../navigation/routeTypes';
 import { useFollowUpList } from '../../store/followUps';
 import { useActor } from '../../store/session/hooks';
+import { ExportButton } from '../export/ExportButton';
 import { CustomerFilterChip } from '../shared/customerPickers';
 import { ListEmptyState } from '../shared/recordStates';
 import { FollowUpList, useFollowUpCountText } from './FollowUpList';
@@ -44,6 +45,9 @@ export function FollowUpsScreen() {
       <FilterBar
         resultSummary={countText}
         onClear={isFiltered ? () => setFilters(NO_FOLLOW_UP_FILTERS) : undefined}
+        actions={
+          list.followUps.length > 0 && <ExportButton list={{ collection: 'followUps', filters }} />
+        }
       >
         <FilterChip
           label={t('followUps.fields.stage')}

@@ -10,6 +10,7 @@ import { StateView } from '../../components/StateView';
 import { useToday } from '../../components/useToday';
 import { useAppNavigation } from '../../navigation/routeTypes';
 import { useServiceList } from '../../store/serviceRecords';
+import { ExportButton } from '../export/ExportButton';
 import { ListEmptyState } from '../shared/recordStates';
 import { ServiceFilterChips } from './ServiceFilterChips';
 import { ServiceRow } from './ServiceRow';
@@ -52,6 +53,11 @@ export function ServicesScreen() {
           <FilterBar
             resultSummary={t('services.count', { count: services.length })}
             onClear={isFiltered ? clearFilters : undefined}
+            actions={
+              services.length > 0 && (
+                <ExportButton list={{ collection: 'serviceRecords', filters, query }} />
+              )
+            }
           >
             <ServiceFilterChips
               filters={filters}
