@@ -69,7 +69,7 @@ export const staffMessages = defineMessages({
     enable: '啟用帳戶',
     enabledToast: '{{name}} 可以再次登入',
     stillOwns_other: '仍負責 {{count, number}} 位客戶',
-    handOver: '交接',
+    handOver: '移交',
     failures: {
       staffExists: '員工名單中已有這個電郵地址。',
       lastAdministrator: '公司必須有一位管理員。請先將此角色指派給另一位同事。',

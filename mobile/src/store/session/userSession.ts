@@ -5,7 +5,9 @@ import type * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { AppServices } from '../../services/appServices';
+import { deleteSavedFiles } from '../../services/device/files/savedFiles';
 import { generateId } from '../../services/device/generateId';
+import { deviceNotifications } from '../../services/device/notifications';
 import { subscribeToReconnectSignals } from '../../services/device/reconnectSignals';
 import { callFunction } from '../../services/firebase/callFunction';
 import { createRemoteStore } from '../../services/firebase/remoteStore';
@@ -82,7 +84,8 @@ export async function openUserSession(
     engine,
     syncStore,
     localValues,
-    signOutTasks: new Set(),
+    // Registered here, because a revoked session can end at launch before any screen has mounted.
+    signOutTasks: new Set([deleteSavedFiles, deviceNotifications.removeAll]),
 
     async callFunction(contract, request) {
       try {
