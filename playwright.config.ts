@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from './dev/tooling/prerequisites';
+import { getChromiumOptions } from './dev/tooling/prerequisites';
 import { APP_URL } from './test/support/testPorts';
 
 export default defineConfig({
@@ -20,10 +20,6 @@ export default defineConfig({
     timezoneId: 'Asia/Hong_Kong',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: findChromium(),
-      // No request may leave this machine.
-      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1', '--no-proxy-server'],
-    },
+    launchOptions: getChromiumOptions(),
   },
 });

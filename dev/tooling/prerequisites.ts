@@ -31,6 +31,14 @@ export function findChromium(): string {
   throw new Error('Chromium is not on the PATH. Install it, or set CHROMIUM_PATH.');
 }
 
+/** Playwright's launch options for the installed Chromium, limited to requests on this machine. */
+export function getChromiumOptions() {
+  return {
+    executablePath: findChromium(),
+    args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1', '--no-proxy-server'],
+  };
+}
+
 export async function assertPortsFree(host: string, ports: readonly number[]): Promise<void> {
   for (const port of ports) {
     await new Promise<void>((resolve, reject) => {
