@@ -5,22 +5,15 @@ import { getRecord, writeRecords } from '@sampan/backend/src/common/records';
 import { getFileFields } from '@sampan/backend/src/modules/library/files';
 import type { FileStore } from '@sampan/backend/src/modules/library/fileStore';
 import { getFileExtension } from '@sampan/domain/files/fileName';
-import type {
-  Category,
-  DocumentFields,
-  LibraryDocument,
-  Video,
-  VideoFields,
-} from '@sampan/domain/library/schema';
+import type { DocumentFields, LibraryDocument } from '@sampan/domain/library/schema';
 import { isLiveRecord } from '@sampan/domain/records/collections';
 import { updateRecord } from '@sampan/domain/records/writes';
-import { DAY_MS } from '@sampan/domain/time/durations';
 
 import { DEV_APP_PORT, LOOPBACK_HOST } from '../addresses';
 import { createDiskFileStore } from '../backend/diskFileStore';
-import { getAccount } from '../testAccounts';
 import type { EmulatorAdmin } from '../tooling/emulatorAdmin';
 import { resolveProjectPath } from '../tooling/paths';
+import { buildCategory, buildDocument, buildVideo } from './libraryBuilders';
 
 const SAMPLE_VIDEO_ID = 'follow-up-basics';
 /** Expo serves dev/public at the root of the app's address. */
@@ -57,22 +50,6 @@ const SAMPLE_DOCUMENTS = [
   },
 ];
 
-const CREATED_AT = Date.now() - DAY_MS;
-const SYNC_FIELDS = { deleted: false, revision: 1, syncAt: CREATED_AT } as const;
-const AUDIT_FIELDS = {
-  createdAt: CREATED_AT,
-  updatedAt: CREATED_AT,
-  updatedBy: getAccount('manager').id,
-};
-
-export function buildCategory(fields: Pick<Category, 'id' | 'kind' | 'name' | 'order'>): Category {
-  return { ...SYNC_FIELDS, ...fields };
-}
-
-export function buildVideo(fields: VideoFields & { id: string; durationSec?: number }): Video {
-  return { ...SYNC_FIELDS, ...AUDIT_FIELDS, durationSec: null, ...fields };
-}
-
 /** Writes `content` to `fileStore`, and returns a document that refers to it. */
 export async function buildStoredDocument(
   fileStore: FileStore,
@@ -81,12 +58,7 @@ export async function buildStoredDocument(
 ): Promise<LibraryDocument> {
   const file = { fileId: randomUUID(), fileExtension: getFileExtension(fileName) };
   await fileStore.writeFile(file.fileId, content);
-  return {
-    ...SYNC_FIELDS,
-    ...AUDIT_FIELDS,
-    ...fields,
-    ...(await getFileFields(fileStore, fields.id, file)),
-  };
+  return buildDocument({ ...fields, ...(await getFileFields(fileStore, fields.id, file)) });
 }
 
 export async function seedSampleLibrary(

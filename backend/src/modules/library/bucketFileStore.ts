@@ -6,6 +6,8 @@ type Bucket = ReturnType<Storage['bucket']>;
 type ObjectMetadata = ReturnType<Bucket['file']>['metadata'];
 
 const OBJECT_PREFIX = 'library/';
+/** The client computes its default, CRC32C, in JavaScript, which blocks for seconds on 25 MB. */
+const CHECKSUM = 'md5';
 
 function toStoredFile({ name, size, timeCreated }: ObjectMetadata): StoredFile {
   return {
@@ -29,12 +31,15 @@ export function createBucketFileStore(getBucket: () => Bucket): FileStore {
     async writeFile(fileId, content) {
       await getObject(fileId).save(content, {
         resumable: false,
+        validation: CHECKSUM,
         contentType: 'application/octet-stream',
       });
     },
 
     async readFile(fileId) {
-      const response = await getObject(fileId).download().catch(ignoreNotFound);
+      const response = await getObject(fileId)
+        .download({ validation: CHECKSUM })
+        .catch(ignoreNotFound);
       return response?.[0];
     },
 

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEventListener } from 'expo';
-import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, useState } from 'react';
+import { useVideoPlayer, VideoView, type VideoPlayerStatus } from 'expo-video';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,13 +24,19 @@ export function VideoPlayer({ url, onReady, onError }: VideoPlayerProps) {
   const isFocused = useIsFocused();
   const [hasStarted, setHasStarted] = useState(false);
 
-  useEventListener(player, 'statusChange', ({ status }) => {
+  const reportStatus = useEffectEvent((status: VideoPlayerStatus) => {
     if (status === 'error') onError();
     if (status === 'readyToPlay') {
       const { duration } = player;
       onReady(Number.isFinite(duration) && duration >= 1 ? Math.round(duration) : null);
     }
   });
+  useEffect(() => {
+    // A native player starts loading when it is created, and may have failed already.
+    reportStatus(player.status);
+    const subscription = player.addListener('statusChange', ({ status }) => reportStatus(status));
+    return () => subscription.remove();
+  }, [player]);
   // A covered screen stays mounted.
   useEffect(() => {
     if (!isFocused) player.pause();
@@ -50,6 +55,8 @@ export function VideoPlayer({ url, onReady, onError }: VideoPlayerProps) {
         nativeControls={hasStarted}
         fullscreenOptions={FULLSCREEN_OPTIONS}
         contentFit="contain"
+        // Android's default surface ignores rounded corners and screen transitions.
+        surfaceType="textureView"
         style={styles.video}
       />
       {!hasStarted && (
