@@ -4,6 +4,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { uploadLibraryFileContract } from '@sampan/domain/library/api';
 
 import { buildVideo } from '../../dev/sample/libraryBuilders';
+import { buildCustomer } from '../../dev/sample/recordBuilders';
 import { SAMPLE_VIDEO_PATH } from '../../dev/sample/sampleLibrary';
 import { insertDocument, resetLibrary } from '../support/library';
 import { amy, listLiveRecords, manager, server } from '../support/server';
@@ -18,6 +19,7 @@ import {
   getText,
   openTab,
   reconnectFirebase,
+  signIn,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 
@@ -235,4 +237,39 @@ test('a manager adds, reorders, renames and deletes categories, and no item is l
   await getRadio(getDialog(page), '法律').click();
   await getButton(page, 'Move and delete').click();
   await expect(rows).toHaveText([/^法律1 video/]);
+});
+
+test('Send a document shares the file and offers the quick log', async ({ openApp }) => {
+  await insertDocument(CONTENT);
+  await server.insertRecords({
+    customers: [buildCustomer({ id: 'chan', name: '陳大文', ownerId: amy.id })],
+  });
+  const page = await openApp(amy);
+  await page.goto('/customers/chan');
+  await getButton(page, 'Send a document').click();
+
+  expect(await captureDownload(page, /^收費表/)).toEqual({ name: '收費表.pdf', content: CONTENT });
+  await getButton(getDialog(page), 'Sent').click();
+
+  await expect
+    .poll(() => listLiveRecords('followUps'))
+    .toMatchObject([{ customerId: 'chan', method: 'message' }]);
+});
+
+test('signing out deletes the saved copies', async ({ openApp }) => {
+  await insertDocument(CONTENT);
+  const page = await openApp(amy);
+  await openOnlyItem(page, 'Documents');
+  await captureDownload(page, 'Download');
+  await getButton(page, 'Back').click();
+
+  await openTab(page, 'Me');
+  await getButton(page, 'Sign out').click();
+  await signIn(page, amy);
+
+  await openOnlyItem(page, 'Documents');
+  await disconnectFirebase(page);
+  await getButton(page, 'Download').click();
+  await expect(getText(page, OFFLINE_MESSAGE)).toBeVisible();
+  await expect(getButton(page, 'Open saved copy')).toHaveCount(0);
 });

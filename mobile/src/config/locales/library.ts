@@ -5,7 +5,7 @@ export const libraryMessages = defineMessages({
     tab: 'Library',
     allCategories: 'All',
     empty: 'No items in this category',
-    emptyHint: 'Your manager adds videos and documents here.',
+    emptyHint: 'What managers add to the Library appears here.',
     needsConnection: 'Connect to the internet to open this file',
     fields: {
       title: 'Title',
@@ -53,6 +53,7 @@ export const libraryMessages = defineMessages({
       share: 'Share',
       openSavedCopy: 'Open saved copy',
       shareSavedCopy: 'Share saved copy',
+      sendHint: 'Choose a document to share with {{name}}.',
       chooseFile: 'Choose a file…',
       fileHint: 'Any type of file, up to {{limit}} MB.',
       uploading: 'Uploading…',
@@ -93,7 +94,7 @@ export const libraryMessages = defineMessages({
     tab: '資源庫',
     allCategories: '全部',
     empty: '此分類沒有項目',
-    emptyHint: '經理新增的影片及文件會在這裏顯示。',
+    emptyHint: '經理加入資源庫的項目會在這裏顯示。',
     needsConnection: '請連接互聯網以開啟此檔案',
     fields: {
       title: '標題',
@@ -138,6 +139,7 @@ export const libraryMessages = defineMessages({
       share: '分享',
       openSavedCopy: '開啟已儲存的副本',
       shareSavedCopy: '分享已儲存的副本',
+      sendHint: '請選擇要與 {{name}} 分享的文件。',
       chooseFile: '選擇檔案…',
       fileHint: '檔案類型不限，上限為 {{limit}} MB。',
       uploading: '上載中…',

@@ -1,25 +1,19 @@
-import { getItemTitle, isVideo } from '@sampan/domain/library/items';
+import { getItemTitle } from '@sampan/domain/library/items';
 import type { LibraryItem } from '@sampan/domain/library/schema';
 
 import { AppText } from '../../components/AppText';
 import { PressableCard } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
-import { useAppNavigation } from '../../navigation/routeTypes';
 import { useRecord } from '../../store/records';
 import { ItemIcon } from './ItemIcon';
 import { useItemFacts } from './useItemFacts';
 
-export function LibraryRow({ item }: { item: LibraryItem }) {
-  const navigation = useAppNavigation();
+export function LibraryRow({ item, onPress }: { item: LibraryItem; onPress: () => void }) {
   const category = useRecord('categories', item.categoryId);
   const facts = useItemFacts(item);
-  const openDetail = () =>
-    isVideo(item)
-      ? navigation.navigate('VideoDetail', { videoId: item.id })
-      : navigation.navigate('DocumentDetail', { documentId: item.id });
 
   return (
-    <PressableCard testID="library-row" onPress={openDetail}>
+    <PressableCard testID="library-row" onPress={onPress}>
       <Row gap="md">
         <ItemIcon item={item} />
         <Column fill gap="xs">
