@@ -112,7 +112,11 @@ test('axe finds nothing serious on any signed-in screen', async ({ openApp }) =>
 test('axe finds nothing serious before sign-in', async ({ openApp }) => {
   const page = await openApp();
 
-  for (const path of ['/sign-in', '/forgot-password', '/set-password?oobCode=expired']) {
+  for (const path of [
+    '/sign-in',
+    '/forgot-password',
+    '/set-password?mode=resetPassword&oobCode=expired',
+  ]) {
     await page.goto(path);
     await expectNoSeriousViolations(page, path);
   }

@@ -66,10 +66,11 @@ export function createScenario({ ownerId, collaboratorIds = [], authorId = owner
 
     /** The writes of `payload` as a device would build them if it skipped the policy. */
     planWrites(client, payload) {
-      const getRecord = (collection, id) =>
-        collection === 'staff'
-          ? { id, deleted: false, active: true }
-          : records[collection]?.find((record) => record.id === id);
+      const getRecord = (collection, id) => {
+        if (collection === 'staff') return { id, deleted: false, active: true };
+        if (collection === 'notices') return { id, deleted: false, viewerIds: [client.userId] };
+        return records[collection]?.find((record) => record.id === id);
+      };
       const context = { actor: { id: client.userId, role: 'admin' }, now: Date.now(), getRecord };
       return planEdit(payload, context).writes.map(toDocumentWrite);
     },

@@ -33,6 +33,7 @@ export type ScreenParams = {
   DocumentDetail: { documentId: string };
   DocumentCreate: { categoryId?: string } | undefined;
   DocumentEdit: { documentId: string };
+  SendDocument: { customerId: string };
   Categories: { kind?: CategoryKind } | undefined;
   ProfileEdit: undefined;
   ChangePassword: undefined;

@@ -15,6 +15,7 @@ import { CategoriesScreen } from '../screens/library/CategoriesScreen';
 import { DocumentDetailScreen } from '../screens/library/DocumentDetailScreen';
 import { DocumentCreateScreen, DocumentEditScreen } from '../screens/library/DocumentFormScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
+import { SendDocumentScreen } from '../screens/library/SendDocumentScreen';
 import { VideoDetailScreen } from '../screens/library/VideoDetailScreen';
 import { VideoCreateScreen, VideoEditScreen } from '../screens/library/VideoFormScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
@@ -153,6 +154,11 @@ export const SCREEN_ROUTES: Record<keyof ScreenParams, RouteDefinition> = {
     path: 'library/documents/:documentId/edit',
     getTitle: (t) => t('library.document.edit'),
     minimumRole: 'manager',
+  },
+  SendDocument: {
+    component: SendDocumentScreen,
+    path: 'customers/:customerId/send-document',
+    getTitle: (t) => t('templates.sendDocument'),
   },
   Categories: {
     component: CategoriesScreen,

@@ -20,6 +20,12 @@ export function MessageButtons({ customer }: { customer: Customer }) {
           onPress={() => navigation.navigate('UseTemplate', { customerId })}
         />
       )}
+      <Button
+        fill
+        variant="secondary"
+        label={t('templates.sendDocument')}
+        onPress={() => navigation.navigate('SendDocument', { customerId })}
+      />
     </Row>
   );
 }
