@@ -26,8 +26,9 @@ interface EmulatorOptions {
   onLine: (line: string) => void;
 }
 
+/** Not a dot directory, in which the Functions emulator would ignore changes. */
 export function getWorkDirectory(ports: Ports): string {
-  return resolveProjectPath('.cache', `emulators-${ports.app}`);
+  return resolveProjectPath('dev/dist', `emulators-${ports.app}`);
 }
 
 export function getFileDirectory({
