@@ -6,7 +6,6 @@ import { Platform } from 'react-native';
 
 import { ConfirmProvider } from '../components/ConfirmProvider';
 import { ProfileLocaleSync } from '../screens/account/ProfileLocaleSync';
-import { SavedFilesCleanup } from '../screens/library/SavedFilesCleanup';
 import { QuickLogModal } from '../screens/contact/QuickLogModal';
 import { NotificationScheduler } from '../screens/notices/NotificationScheduler';
 import { RejectionToasts } from '../screens/sync/RejectionToasts';
@@ -69,7 +68,6 @@ export function SignedInNavigator() {
         <NotificationScheduler />
         <RejectionToasts />
         <ProfileLocaleSync />
-        <SavedFilesCleanup />
       </ConfirmProvider>
     </AppNavigationContainer>
   );

@@ -26,6 +26,7 @@ jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => jest.requireActual('node:crypto').randomFillSync(bytes),
 }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ createURL: () => 'sampan://' }));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const measureAs = (height) => () => ({ x: 0, y: 0, width: 390, height });
