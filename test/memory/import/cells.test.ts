@@ -183,6 +183,12 @@ test.each([
     { phone: '+85221234567', otherPhone: null },
   ],
   ['Phone', '2123 0000 (fax) 2123 4567', 'partlyRead', { phone: '+85221234567', otherPhone: null }],
+  [
+    'Phone',
+    '(T) 2123 4567 (F) 2123 0000',
+    'partlyRead',
+    { phone: '+85221234567', otherPhone: null },
+  ],
   ['E-mail', 'tai man@acme.example', 'invalidEmail', { email: null }],
   ['Source', 'Cold call', 'unknownSource', { source: 'other' }],
   ['Level', 'VIP', 'unknownLevel', { level: 'C' }],

@@ -8,13 +8,17 @@ export interface ParsedValues {
   problem?: ProblemCode;
 }
 
-const MAX_CELL_LENGTH = 1000;
+// These bound the backtracking of the patterns below.
+const MAX_PHONE_CELL_LENGTH = 200;
+const MAX_EMAIL_CELL_LENGTH = 1000;
 
 const SCIENTIFIC_NOTATION = /^\+?(\d)(?:[.,](\d+))?e\+?(\d+)$/i;
 const FORMATTED_NUMBER = /^(\d{8,}|\d{1,3}(?:,\d{3}){2,})(?:[.,]0{1,2})?$/;
 const DATE = /^(\d{4}|\+\d{6})-[01]\d-[0-3]\d(T|$)|^[0-3]\d[.-][01]\d[.-](19|20)\d\d$/;
-const FAX_NUMBER =
-  /[+(]*\d[\d ().-]*(?:\((?:fax|f|傳真|传真)\)|(?:fax|傳真|传真)(?= *(?:$|[\n/,;])))|(?:\bfax|\bf\b|傳真|传真)[^\d\n/,;]*\d[\d ().-]*/gi;
+const LEADING_LABEL = /^\P{N}*\p{L}/u;
+const FAX_WITH_PREFIX = /(?:\bfax|\bf\b|傳真|传真)[^\d\n/,;]*\d[\d ().-]*/gi;
+const FAX_WITH_SUFFIX =
+  /[+(]*\d[\d ().-]*(?:\((?:fax|f|傳真|传真)\)|(?:fax|f|傳真|传真)(?= *(?:$|[\n/,;])))/gi;
 const EXTENSION = /(?<=\d) *(?:(?:x|ext)\.? *\d{1,5}|\(\d{1,5}\)(?= *(?:$|[\n/,;])))/gi;
 /** Includes any letters that touch the digits, so that a typo such as "800O" fails as a whole. */
 const PHONE_CANDIDATE = /(?:\b[a-z]+|\(?\+? ?\(?)\d(?:[\d ().-]|(?<=\d)[a-z]+|[a-z]+(?=\d))*/gi;
@@ -22,6 +26,12 @@ const PHONE_LABEL =
   /(?<![a-z])(tel|phone|mobile|mob|cell|office|work|home|whatsapp|or|and)(?![a-z])|\b[tmohw]\b|電話|电话|手機|手机|手提|公司|或/gi;
 const DISPLAY_NAME_OR_SCHEME = /(?<=^|[>;\n])[^@<>;\n]*<|mailto:/gi;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+
+/** A label between two numbers belongs to the second if the cell starts with a label. */
+function maskFaxNumbers(text: string): string {
+  const partlyMasked = LEADING_LABEL.test(text) ? text : text.replace(FAX_WITH_SUFFIX, ';fax;');
+  return partlyMasked.replace(FAX_WITH_PREFIX, ';fax;').replace(FAX_WITH_SUFFIX, ';fax;');
+}
 
 /** Reads one number, or two that only a space separates. */
 function parseCandidate(candidate: string): string[] {
@@ -44,7 +54,7 @@ export function isMobilePhone(phone: string): boolean {
 }
 
 export function parsePhones(cellText: string): ParsedValues {
-  if (cellText.length > MAX_CELL_LENGTH || DATE.test(cellText)) {
+  if (cellText.length > MAX_PHONE_CELL_LENGTH || DATE.test(cellText)) {
     return { values: [], problem: 'invalidPhone' };
   }
   const text = cellText
@@ -63,8 +73,7 @@ export function parsePhones(cellText: string): ParsedValues {
   }
 
   const values: string[] = [];
-  const unreadText = text
-    .replace(FAX_NUMBER, ';fax;')
+  const unreadText = maskFaxNumbers(text)
     .replace(EXTENSION, ';extension;')
     .replace(PHONE_LABEL, ';')
     .replace(PHONE_CANDIDATE, (candidate) => {
@@ -78,7 +87,7 @@ export function parsePhones(cellText: string): ParsedValues {
 
 /** Accepts a list of addresses, each plain or as `Name <address>`. */
 export function parseEmails(cellText: string): ParsedValues {
-  if (cellText.length > MAX_CELL_LENGTH) return { values: [], problem: 'invalidEmail' };
+  if (cellText.length > MAX_EMAIL_CELL_LENGTH) return { values: [], problem: 'invalidEmail' };
   const candidates = cellText
     .normalize('NFKC')
     .replace(DISPLAY_NAME_OR_SCHEME, ';')
