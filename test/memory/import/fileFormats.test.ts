@@ -171,7 +171,7 @@ describe('workbooks', () => {
   });
 
   test('rejects an archive that declares more than the unpacked limit', async () => {
-    const file = Buffer.from(zipSync({ 'xl/workbook.xml': strToU8('<workbook/>') }));
+    const file = Buffer.from(zipSync({ 'xl/workbook.xml': strToU8('<workbook/>') }, { level: 0 }));
     const unpackedSizeOffset = file.indexOf('PK\x01\x02') + 24;
     file.writeUInt32LE(2 ** 30, unpackedSizeOffset);
 
