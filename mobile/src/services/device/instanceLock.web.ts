@@ -2,15 +2,16 @@ import type { InstanceLockRequest } from './instanceLock';
 
 const LOCK_NAME = 'sampan-active-tab';
 /** Covers a reload, during which the previous page briefly keeps the lock. */
-const RELOAD_TIMEOUT_MS = 500;
+const RELOAD_TIMEOUT_MS = 1000;
 /** A frozen background tab cannot release the lock, so it is stolen after this time. */
 const TAKE_OVER_TIMEOUT_MS = 3000;
 
 function requestLock(options: LockOptions, onReleaseRequested: () => Promise<void>) {
   return new Promise<boolean>((resolve, reject) => {
     const channel = new BroadcastChannel(LOCK_NAME);
-    const holdLock = async () => {
-      resolve(true);
+    const holdLock = async (lock: Lock | null) => {
+      resolve(lock !== null);
+      if (!lock) return;
       await new Promise((onMessage) => channel.addEventListener('message', onMessage));
       await onReleaseRequested();
     };
@@ -28,6 +29,9 @@ function requestLock(options: LockOptions, onReleaseRequested: () => Promise<voi
 
 /** One tab at a time may use storage, or two would send and overwrite the same queue and replica. */
 export async function acquireInstanceLock(request: InstanceLockRequest): Promise<boolean> {
+  // Without a timer, which on a busy machine can fire before a free lock is granted.
+  if (await requestLock({ ifAvailable: true }, request.onReleaseRequested)) return true;
+
   const waitForLock = (timeoutMs: number) =>
     requestLock({ signal: AbortSignal.timeout(timeoutMs) }, request.onReleaseRequested);
   if (!request.takeOver) return waitForLock(RELOAD_TIMEOUT_MS);

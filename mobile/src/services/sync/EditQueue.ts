@@ -45,6 +45,15 @@ function findWithDependents(entries: readonly QueueEntry[], editId: string): Que
   return foundEntries;
 }
 
+/**
+ * The server's rejection of an id is final, so a rejected edit needs a new one. It is derived, so
+ * that repeating an interrupted retry is harmless. Any other edit may already have been applied.
+ */
+function getRetryId({ edit, sequence, notSavedReason }: QueueEntry): string {
+  const wasRejected = REJECTION_REASONS.some((reason) => reason === notSavedReason);
+  return wasRejected ? `${edit.id.replace(/-retry\d+$/, '')}-retry${sequence}` : edit.id;
+}
+
 /** One person's pending and not-saved edits, each under its own storage key. */
 export class EditQueue {
   /** The three lists are replaced on every change and never mutated. */
@@ -86,17 +95,16 @@ export class EditQueue {
   /** Moves a not-saved edit, and the edits that depend on it, to the end of the pending list. */
   requeue(editId: string): Promise<void> {
     return this.executor.run(async () => {
-      for (const { edit, label } of findWithDependents(this.notSavedEntries, editId)) {
-        await this.writePendingEntry(edit, label);
+      for (const entry of findWithDependents(this.notSavedEntries, editId)) {
+        const id = getRetryId(entry);
+        await this.writePendingEntry({ ...entry.edit, id }, entry.label);
+        if (id !== entry.edit.id) await this.removeEntry(entry.edit.id);
       }
     });
   }
 
   remove(editId: string): Promise<void> {
-    return this.executor.run(async () => {
-      await this.storage.removeItems([this.keyPrefix + editId]);
-      this.removeFromLists(editId);
-    });
+    return this.executor.run(() => this.removeEntry(editId));
   }
 
   /** Moves a pending edit, and the edits that depend on it, to the not-saved list. Returns them. */
@@ -136,6 +144,11 @@ export class EditQueue {
 
   private writeEntry(entry: QueueEntry): Promise<void> {
     return this.storage.setItem(this.keyPrefix + entry.edit.id, JSON.stringify(entry));
+  }
+
+  private async removeEntry(editId: string): Promise<void> {
+    await this.storage.removeItems([this.keyPrefix + editId]);
+    this.removeFromLists(editId);
   }
 
   private removeFromLists(editId: string): void {

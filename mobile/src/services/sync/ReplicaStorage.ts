@@ -6,7 +6,7 @@ import type { ErrorReporter, KeyValueStorage } from './ports';
 import type { Replica } from './Replica';
 import { advanceWindow, isInWindow } from './replicaWindow';
 import { parseShard, serializeAllShards, serializeChangedShards } from './shards';
-import { getUserKeyPrefix, readStoredJson } from './storedJson';
+import { CACHE_KEY_PREFIX, getUserKeyPrefix, readStoredJson } from './storedJson';
 import { SerialExecutor } from './timing';
 
 const REPLICA_FORMAT_VERSION = 1;
@@ -33,6 +33,9 @@ const getManifestKey = (userId: string) => `${getUserKeyPrefix(userId, 'replica'
 export async function removeStoredReplica(storage: KeyValueStorage, userId: string): Promise<void> {
   await storage.removeItems([getManifestKey(userId)]);
   await storage.removeItems(await storage.listKeys(getUserKeyPrefix(userId, 'replica')));
+  await storage.removeItems(
+    await storage.listKeys(getUserKeyPrefix(userId, 'local') + CACHE_KEY_PREFIX),
+  );
 }
 
 /**

@@ -19,7 +19,9 @@ import { sendEdit } from './sendEdit';
 import { createThrottledTask } from './throttle';
 import { Uploader } from './Uploader';
 
-const NOTIFY_DELAY_MS = 16;
+const MIN_NOTIFY_DELAY_MS = 16;
+const MAX_NOTIFY_DELAY_MS = SECOND_MS;
+const NOTIFY_DELAY_PER_EDIT_MS = 5;
 const SAVE_DELAY_MS = 50;
 const SAVE_RETRY_DELAY_MS = 30 * SECOND_MS;
 
@@ -48,6 +50,14 @@ export interface SyncState extends ViewSnapshot {
   isStorageFull: boolean;
 }
 
+/** Each notification lays every pending edit over the replica again, so a long queue gets fewer. */
+function getNotifyDelay(pendingCount: number): number {
+  return Math.min(
+    MIN_NOTIFY_DELAY_MS + pendingCount * NOTIFY_DELAY_PER_EDIT_MS,
+    MAX_NOTIFY_DELAY_MS,
+  );
+}
+
 /** The replica, edit queue and connection of one actor. */
 export class SyncEngine {
   /** For data that, like the queue, must outlive the stored replica when storage is full. */
@@ -60,10 +70,13 @@ export class SyncEngine {
   private readonly downloader: Downloader;
   private readonly uploader: Uploader;
   private readonly connection: Connection;
-  private readonly saveTask = createThrottledTask(() => void this.saveReplica(), SAVE_DELAY_MS);
+  private readonly saveTask = createThrottledTask(
+    () => void this.saveReplica(),
+    () => SAVE_DELAY_MS,
+  );
   private readonly saveRetryTask = createThrottledTask(
     () => void this.saveReplica({ retryIfFull: true }),
-    SAVE_RETRY_DELAY_MS,
+    () => SAVE_RETRY_DELAY_MS,
   );
   private readonly notifyTask;
 
@@ -73,7 +86,9 @@ export class SyncEngine {
     const reader = new RemoteReader(remote, replica, reportError);
     const scheduleNotification = () => this.notifyTask.schedule();
 
-    this.notifyTask = createThrottledTask(onStateChanged, NOTIFY_DELAY_MS);
+    this.notifyTask = createThrottledTask(onStateChanged, () =>
+      getNotifyDelay(this.queue.pendingEntries.length),
+    );
     this.replica = replica;
     this.reader = reader;
     this.replicaStorage = new ReplicaStorage(storage, replica, reportError);
@@ -155,7 +170,7 @@ export class SyncEngine {
     return this.changeQueue(this.queue.markNotSaved(editId, 'setAside'));
   }
 
-  /** Queues a not-saved edit and its dependents again, under the same ids. */
+  /** Queues a not-saved edit and its dependents again. */
   retryEdit({ edit }: QueueEntry): Promise<void> {
     return this.changeQueue(this.queue.requeue(edit.id));
   }

@@ -2,6 +2,9 @@ import type * as z from 'zod';
 
 import type { KeyValueStorage } from './ports';
 
+/** Starts the key of a local value that copies server data. It is removed with the stored replica. */
+export const CACHE_KEY_PREFIX = 'cache/';
+
 export function getUserKeyPrefix(userId: string, area: 'replica' | 'queue' | 'local'): string {
   return `user/${userId}/${area}/`;
 }

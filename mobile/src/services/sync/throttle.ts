@@ -5,7 +5,7 @@ export interface ThrottledTask {
   dispose(): void;
 }
 
-export function createThrottledTask(task: () => void, delayMs: number): ThrottledTask {
+export function createThrottledTask(task: () => void, getDelayMs: () => number): ThrottledTask {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isDisposed = false;
   return {
@@ -14,7 +14,7 @@ export function createThrottledTask(task: () => void, delayMs: number): Throttle
       timer ??= setTimeout(() => {
         timer = undefined;
         task();
-      }, delayMs);
+      }, getDelayMs());
     },
     dispose() {
       isDisposed = true;
