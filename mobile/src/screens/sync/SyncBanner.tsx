@@ -7,8 +7,11 @@ import { Column, Row } from '../../components/Layout';
 import { Touchable } from '../../components/Touchable';
 import { getTintStyle, spacing, type Tone } from '../../config/theme';
 import { useAppNavigation } from '../../navigation/routeTypes';
-import { useIsOffline, useSyncState } from '../../store/session/hooks';
+import { useSyncState } from '../../store/session/hooks';
 import { useLastSyncText } from './useLastSyncText';
+
+/** Online, fewer edits are sent too quickly for a banner to be read. */
+const MIN_BACKLOG_COUNT = 5;
 
 interface BannerProps {
   icon: IconName;
@@ -43,33 +46,38 @@ function Banner({ icon, tone, title, detail }: BannerProps) {
   );
 }
 
-function OfflineBanner() {
+/** Separate from `SyncBanner`, so that only a visible banner renders again when the queue changes. */
+function QueueBanner(props: Omit<BannerProps, 'detail'>) {
   const { t } = useTranslation();
   const count = useSyncState(({ pendingEntries }) => pendingEntries.length);
   const details = [count > 0 && t('sync.waitingCount', { count }), useLastSyncText()];
-  return (
-    <Banner
-      icon="cloud-offline"
-      tone="warning"
-      title={t('sync.statuses.offline')}
-      detail={details.filter(Boolean).join(' · ')}
-    />
-  );
+  return <Banner {...props} detail={details.filter(Boolean).join(' · ')} />;
 }
 
-/** Appears while offline, and while an edit needs the person's attention. */
+/** Appears while offline, while an edit needs the person's attention, and while a backlog is sent. */
 export function SyncBanner() {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
+  const status = useSyncState(({ connectionStatus }) => connectionStatus);
+  const hasBacklog = useSyncState(
+    ({ pendingEntries }) => pendingEntries.length >= MIN_BACKLOG_COUNT,
+  );
   const isStuck = useSyncState(({ stuckEditId }) => stuckEditId !== null);
   const notSavedCount = useSyncState(
     ({ notSavedEntries, corruptEntries }) => notSavedEntries.length + corruptEntries.length,
   );
 
-  if (isOffline) return <OfflineBanner />;
-  if (!isStuck && notSavedCount === 0) return null;
-  const title = isStuck ? t('sync.stuckBanner') : t('sync.notSavedCount', { count: notSavedCount });
-  return <Banner icon="alert-circle" tone="danger" title={title} />;
+  if (status === 'offline') {
+    return <QueueBanner icon="cloud-offline" tone="warning" title={t('sync.statuses.offline')} />;
+  }
+  if (isStuck || notSavedCount > 0) {
+    const title = isStuck
+      ? t('sync.stuckBanner')
+      : t('sync.notSavedCount', { count: notSavedCount });
+    return <Banner icon="alert-circle" tone="danger" title={title} />;
+  }
+  if (!hasBacklog) return null;
+  const title = status === 'online' ? t('sync.sending') : t('sync.statuses.connecting');
+  return <QueueBanner icon="cloud-upload" tone="info" title={title} />;
 }
 
 const styles = StyleSheet.create({

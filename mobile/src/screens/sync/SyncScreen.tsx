@@ -9,6 +9,7 @@ import { Card } from '../../components/Card';
 import { layoutStyles, Row } from '../../components/Layout';
 import { SectionedList } from '../../components/SectionedList';
 import { StateView } from '../../components/StateView';
+import { showToast } from '../../components/Toast';
 import { spacing } from '../../config/theme';
 import type { CorruptEntry, QueueEntry } from '../../services/sync/EditQueue';
 import { useSession, useSyncState } from '../../store/session/hooks';
@@ -22,6 +23,10 @@ function StatusCard({ waitingCount }: { waitingCount: number }) {
   const { engine } = useSession();
   const status = useSyncState(({ connectionStatus }) => connectionStatus);
   const isStorageFull = useSyncState((state) => state.isStorageFull);
+  const sendNow = () => {
+    engine.syncNow();
+    if (status !== 'online') showToast(t('sync.reconnecting'), { tone: 'info' });
+  };
   return (
     <Card style={styles.statusCard}>
       <Row>
@@ -32,11 +37,7 @@ function StatusCard({ waitingCount }: { waitingCount: number }) {
       </Row>
       {isStorageFull && <Callout tone="warning" message={t('sync.storageFull')} />}
       {waitingCount > 0 && (
-        <Button
-          icon="cloud-upload-outline"
-          label={t('sync.sendNow')}
-          onPress={() => engine.syncNow()}
-        />
+        <Button icon="cloud-upload-outline" label={t('sync.sendNow')} onPress={sendNow} />
       )}
     </Card>
   );

@@ -18,6 +18,7 @@ const TYPED_FIELDS = [
   'location',
   'note',
   'notes',
+  'body',
 ];
 
 export function summarizeEdit(t: TFunction, { edit, label }: QueueEntry): string {

@@ -13,6 +13,7 @@ import { useDateFormatter } from '../../config/dateFormat';
 import type { CorruptEntry, QueueEntry } from '../../services/sync/EditQueue';
 import { useSession, useSyncState } from '../../store/session/hooks';
 import { InsetNote } from '../follow-ups/followUpParts';
+import { StageBadge } from '../shared/recordMarks';
 import { useAction } from '../shared/useAction';
 import { getTypedText, summarizeEdit } from './describeEdit';
 
@@ -59,12 +60,15 @@ export const QueueEntryCard = memo(function QueueEntryCard({ entry }: { entry: Q
 
   return (
     <Card testID={notSavedReason ? 'not-saved-edit' : 'waiting-edit'}>
-      <Column gap="none">
-        <AppText variant="strong">{summarizeEdit(t, entry)}</AppText>
-        <AppText variant="caption" tone="muted">
-          {formatDateTime(edit.createdAt)}
-        </AppText>
-      </Column>
+      <Row>
+        <Column fill gap="none">
+          <AppText variant="strong">{summarizeEdit(t, entry)}</AppText>
+          <AppText variant="caption" tone="muted">
+            {formatDateTime(edit.createdAt)}
+          </AppText>
+        </Column>
+        {'stage' in edit.payload && <StageBadge stage={edit.payload.stage} />}
+      </Row>
       {text !== '' && <InsetNote note={text} numberOfLines={notSavedReason ? undefined : 3} />}
       {isStuck && (
         <>
