@@ -8,7 +8,7 @@ const TYPE_ORDER = ['object', 'boolean', 'number', 'string'];
 
 type FieldIndex = Map<unknown, Set<string>>;
 
-function compareValues(first, second): number {
+function compareValues<Value>(first: Value, second: Value): number {
   if (first === second) return 0;
   const typeOrder = TYPE_ORDER.indexOf(typeof first) - TYPE_ORDER.indexOf(typeof second);
   return typeOrder || (first < second ? -1 : 1);
@@ -61,7 +61,7 @@ export class MemoryCollection {
     const compareKeys = (first: unknown[], second: unknown[]) => {
       for (let index = 0; index < second.length; index += 1) {
         const result = compareValues(first[index], second[index]);
-        if (result !== 0) return order[index][1] === 'asc' ? result : -result;
+        if (result !== 0) return order[index]?.[1] === 'asc' ? result : -result;
       }
       return 0;
     };
@@ -82,7 +82,7 @@ export class MemoryCollection {
       .map(([field, , operand]) => this.findIds(field, operand))
       .sort((first, second) => first.size - second.size);
     if (!smallestIdSet) return [...this.documents.values()];
-    return [...smallestIdSet].flatMap((id) => this.documents.get(id) ?? []);
+    return [...smallestIdSet].flatMap<DocumentData>((id) => this.documents.get(id) ?? []);
   }
 
   private findIds(field: string, operand: unknown): Set<string> {

@@ -25,15 +25,20 @@ function splitPath(path: string) {
 }
 
 /** Deep-copies `value` and resolves its sentinels. `path` is for the error message. */
-function resolveValue(value, previous, commitTime: number, path: string) {
+function resolveValue(
+  value: unknown,
+  previous: unknown,
+  commitTime: number,
+  path: string,
+): unknown {
   if (value === undefined) throw new Error(`Cannot use undefined as a value in ${path}`);
   if (value === SERVER_TIMESTAMP) return commitTime;
-  if (value === INCREMENT) return (previous ?? 0) + 1;
+  if (value === INCREMENT) return Number(previous ?? 0) + 1;
   if (typeof value !== 'object' || value === null) return value;
 
-  const copy = Array.isArray(value) ? [] : {};
-  for (const key of Object.keys(value)) {
-    copy[key] = resolveValue(value[key], previous?.[key], commitTime, path);
+  const copy = (Array.isArray(value) ? [] : {}) as DocumentData;
+  for (const [key, item] of Object.entries(value)) {
+    copy[key] = resolveValue(item, (previous as DocumentData | undefined)?.[key], commitTime, path);
   }
   return copy;
 }
@@ -44,7 +49,7 @@ function applyWrite(write: BufferedWrite, current: DocumentData | undefined, com
     throw new Error(`No document to update: ${write.path}`);
   }
   const retained = write.operation === 'update' ? current : undefined;
-  const fields = resolveValue(write.data, retained, commitTime, write.path);
+  const fields = resolveValue(write.data, retained, commitTime, write.path) as DocumentData;
   return { ...retained, ...fields, id: splitPath(write.path).id };
 }
 
@@ -115,7 +120,7 @@ export function createMemoryDatabase(getCurrentTime: () => number = () => Date.n
       for (const [name, records] of Object.entries(recordsByCollection)) {
         for (const record of records) {
           const copy = resolveValue(record, undefined, getCurrentTime(), `${name}/${record.id}`);
-          getCollection(name).putDocument(record.id, copy);
+          getCollection(name).putDocument(record.id, copy as DocumentData);
         }
       }
     },
