@@ -8,7 +8,11 @@ import { DEFAULT_COLD_AFTER_DAYS } from '@sampan/domain/today/firmSettings';
 import { describe, expect, test } from 'vitest';
 
 import { generateFirm } from '../../dev/sample/generateFirm';
-import { parseHongKongTime } from '../support/editPayloads';
+import {
+  buildCustomerCreation,
+  buildFollowUpCreation,
+  parseHongKongTime,
+} from '../support/editPayloads';
 import { amy, createMemoryFirm, manager } from './memoryFirm';
 
 // The expected values are counted from the raw follow-ups, without the domain's helpers.
@@ -150,4 +154,26 @@ test.each([null, manager.id])('staff cannot request the figures of %s', async (s
   const request = firm.callFunction(amy, 'getActivity', { unit: 'week', date: TODAY, staffId });
 
   await expect(request).rejects.toMatchObject({ details: { reason: 'notAllowed' } });
+});
+
+test.each([
+  [['won', 'won'], 1],
+  [['won', 'proposal', 'won'], 2],
+])('choosing the stages %j for one customer counts %i wins', async (stages, expectedCount) => {
+  const smallFirm = createMemoryFirm();
+  const creations = stages.map((stage, index) =>
+    buildFollowUpCreation(`call${index}`, 'chan', {
+      stage,
+      stageChosenAt: smallFirm.getTime() + index,
+    }),
+  );
+  await smallFirm.applyEdits(amy, buildCustomerCreation('chan', amy.id), ...creations);
+
+  const { closings } = await smallFirm.callFunction(manager, 'getActivity', {
+    unit: 'week',
+    date: TODAY,
+    staffId: null,
+  });
+
+  expect(closings).toHaveLength(expectedCount);
 });

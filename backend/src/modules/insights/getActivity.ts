@@ -1,4 +1,5 @@
 import { RequestRejectedError } from '@sampan/domain/api/callable';
+import type { FollowUp } from '@sampan/domain/follow-ups/schema';
 import type { Activity, ActivityRequest } from '@sampan/domain/insights/api';
 import { getPeriod, splitIntoWeeks, type Period } from '@sampan/domain/insights/periods';
 import {
@@ -8,8 +9,33 @@ import {
 } from '@sampan/domain/records/query';
 import { isManager, type Actor } from '@sampan/domain/staff/policy';
 
+import type { DocumentReader } from '../../common/database';
 import type { BackendContext } from '../../common/module';
 import { queryLiveRecords } from '../../common/records';
+import { queryLatestFollowUp } from '../follow-ups/updateSummary';
+
+/** True when the stage chosen just before `closing` was the same, as when two people report one win. */
+async function repeatsPreviousChoice(reader: DocumentReader, closing: FollowUp): Promise<boolean> {
+  const [previousChoice] = await queryLatestFollowUp(reader, closing.customerId, 'stageChosenAt', [
+    'stageChosenAt',
+    '<',
+    closing.stageChosenAt,
+  ]);
+  return previousChoice?.stage === closing.stage;
+}
+
+/** `closings` are newest first. Only a customer with several of them costs a further read. */
+async function omitRepeatedClosings(reader: DocumentReader, closings: readonly FollowUp[]) {
+  const oldestByCustomerId = new Map(closings.map((closing) => [closing.customerId, closing]));
+  const repeatFlags = await Promise.all(
+    closings.map(
+      async (closing) =>
+        closing !== oldestByCustomerId.get(closing.customerId) &&
+        repeatsPreviousChoice(reader, closing),
+    ),
+  );
+  return closings.filter((_, index) => !repeatFlags[index]);
+}
 
 /** Counts only what `actor` can open, so that each figure equals the list behind it. */
 export async function getActivity(
@@ -54,11 +80,13 @@ export async function getActivity(
     }),
   ]);
 
+  const distinctClosings = await omitRepeatedClosings(database, closingFollowUps);
+
   return {
     countedAt: getCurrentTime(),
     weeks,
     followUpCountsByStaffId: Object.fromEntries(staffCounts),
-    closings: closingFollowUps.map(({ customerId, stage }) => ({
+    closings: distinctClosings.map(({ customerId, stage }) => ({
       customerId,
       isWon: stage === 'won',
     })),
