@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -55,12 +55,14 @@ interface OptionSheetProps<Value> {
   selectedValues: readonly Value[];
   /** Keeps the sheet open after `onSelect`, until Done is pressed. */
   isMultiple?: boolean;
+  /** Shown when a searchable list has no options at all. */
+  emptyState?: ReactElement;
   onSelect: (value: Value) => void;
   onClose: () => void;
 }
 
 export function OptionSheet<Value>(props: OptionSheetProps<Value>) {
-  const { title, options, selectedValues, isMultiple, onSelect, onClose } = props;
+  const { title, options, selectedValues, isMultiple, emptyState, onSelect, onClose } = props;
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const isSearchable = typeof options === 'function';
@@ -89,7 +91,7 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>) {
             keyExtractor={({ value }) => String(value)}
             renderItem={({ item }) => renderOption(item)}
             ItemSeparatorComponent={Divider}
-            ListEmptyComponent={<NoMatchView />}
+            ListEmptyComponent={query === '' && emptyState ? emptyState : <NoMatchView />}
           />
         </>
       ) : (

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast, type ToastAction } from '../../components/Toast';
 import { useAppNavigation } from '../../navigation/routeTypes';
+import { requestNotificationPermission } from '../../store/notificationPermission';
 import { useQuickLogActions, type QuickLog } from '../../store/quickLog';
 import { useSession } from '../../store/session/hooks';
 import { useStageConfirmation } from '../follow-ups/useStageConfirmation';
@@ -65,6 +66,7 @@ export function useSaveQuickLog(quickLog: QuickLog, customer: Customer) {
     const hasClosedDeal = isFinalStage(stage) && stage !== customer.stage;
     if (!hasClosedDeal) actions.push({ label: t('common.undo'), onPress: undo.run });
     showToast(t('followUps.saved'), { actions });
+    if (date) requestNotificationPermission(t('notices.title'));
   };
 
   return useAction(saveQuickLog, { showsErrorInline: true });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Field, FieldButton, type FieldProps } from '../../components/Field';
 import { DropdownChip } from '../../components/FilterBar';
 import { OptionSheet } from '../../components/OptionSheet';
+import { StateView } from '../../components/StateView';
 import { searchCustomers, useSortedCustomers } from '../../store/customers';
 import { useRecord } from '../../store/records';
 
@@ -28,6 +29,13 @@ function CustomerSheet(props: CustomerChoice & { emptyLabel?: string; onClose: (
         })),
       ]}
       selectedValues={[value]}
+      emptyState={
+        <StateView
+          icon="people-outline"
+          title={t('customers.empty')}
+          message={t('customers.emptyHint')}
+        />
+      }
       onSelect={onChange}
       onClose={onClose}
     />
