@@ -18,10 +18,15 @@ function getDeterminedFields(
     const instant = local[field];
     return instant !== null && (instant > completeAfter || instant >= (stored[field] ?? 0));
   };
+  // Ties go to the higher id, and beyond the window the device may not hold that record.
+  const losesTie =
+    local.lastFollowUpAt === stored.lastFollowUpAt &&
+    (local.lastFollowUpAt ?? 0) <= completeAfter &&
+    (local.lastFollowUpId ?? '') < (stored.lastFollowUpId ?? '');
   const { lastReachedAt, stage, stageChosenAt, ...latestFollowUpFields } = local;
   const isLatestChoice = stageChosenAt !== null && stageChosenAt >= (stored.stageChosenAt ?? 0);
   return {
-    ...(isLatest('lastFollowUpAt') && latestFollowUpFields),
+    ...(isLatest('lastFollowUpAt') && !losesTie && latestFollowUpFields),
     ...(isLatest('lastReachedAt') && { lastReachedAt }),
     ...(isLatestChoice && { stage, stageChosenAt }),
   };
