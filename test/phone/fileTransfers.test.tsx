@@ -18,7 +18,6 @@ import { Platform } from 'react-native';
 import { connectFileSystemMock } from './support/fileSystemMock';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 
 const CLIENT = {
   functionsUrl: 'https://functions.invalid',

@@ -3,8 +3,6 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { buffer as readBody } from 'node:stream/consumers';
 
-import { CRC32C } from '@google-cloud/storage';
-
 import { LOOPBACK_HOST } from '../../dev/addresses';
 
 /** The second part of a multipart/related upload. The first one holds the metadata. */
@@ -15,13 +13,10 @@ function extractContent(body: Buffer, contentType: string): Buffer {
 }
 
 function buildMetadata(name: string, content: Buffer) {
-  const checksum = new CRC32C();
-  checksum.update(content);
   return {
     name,
     size: String(content.length),
     timeCreated: new Date().toISOString(),
-    crc32c: checksum.toString(),
     md5Hash: createHash('md5').update(content).digest('base64'),
   };
 }
@@ -53,9 +48,8 @@ export async function startStorageServer() {
       objects.delete(objectName);
       response.writeHead(204).end();
     } else if (searchParams.get('alt') === 'media') {
-      const { crc32c, md5Hash } = object.metadata;
       response.writeHead(200, {
-        'x-goog-hash': `crc32c=${crc32c},md5=${md5Hash}`,
+        'x-goog-hash': `md5=${object.metadata.md5Hash}`,
         'x-goog-stored-content-encoding': 'identity',
       });
       response.end(object.content);
