@@ -1,16 +1,36 @@
 import {
   createReceiptWrite,
+  editResultSchema,
   editSchema,
   getReceiptPath,
   planEdit,
+  type Edit,
   type EditResult,
 } from '@sampan/domain/edits/edit';
-import { EditRejectedError } from '@sampan/domain/edits/rejection';
+import { EditRejectedError, type RejectionReason } from '@sampan/domain/edits/rejection';
+import type { DocumentData } from '@sampan/domain/records/documentCodec';
 import { HttpsError } from 'firebase-functions/https';
 
 import { findActor, type CallerToken } from '../../common/authorization';
+import type { Database } from '../../common/database';
 import type { BackendContext, EditEffect } from '../../common/module';
 import { applyEdit } from './applyEdit';
+
+function getReplayResult({ rejectionReason: reason }: DocumentData): EditResult {
+  return editResultSchema.parse(reason ? { status: 'rejected', reason } : { status: 'duplicate' });
+}
+
+/** Makes the rejection final, or a delayed request could apply an edit that is listed as not saved. */
+function recordRejection(database: Database, edit: Edit, reason: RejectionReason) {
+  return database.runTransaction<EditResult>(async (transaction) => {
+    const receipt = await transaction.getDocument(getReceiptPath(edit));
+    if (receipt) return getReplayResult(receipt);
+
+    const write = createReceiptWrite(edit);
+    transaction.writeDocument({ ...write, data: { ...write.data, rejectionReason: reason } });
+    return { status: 'rejected', reason };
+  });
+}
 
 /** Checks the caller, the receipt and the policy, and writes the edit, in one transaction. */
 export async function submitEdit(
@@ -33,7 +53,7 @@ export async function submitEdit(
       ]);
       if (!actor) return { status: 'disabled' };
       if (!edit) return { status: 'rejected', reason: 'malformed' };
-      if (receipt) return { status: 'duplicate' };
+      if (receipt) return getReplayResult(receipt);
 
       const scope = { transaction, actor, now: getCurrentTime() };
       await applyEdit(scope, (context) => planEdit(edit.payload, context), effects);
@@ -41,7 +61,7 @@ export async function submitEdit(
       return { status: 'applied' };
     });
   } catch (error) {
-    if (error instanceof EditRejectedError) return { status: 'rejected', reason: error.reason };
-    throw error;
+    if (!edit || !(error instanceof EditRejectedError)) throw error;
+    return recordRejection(database, edit, error.reason);
   }
 }
