@@ -7,11 +7,12 @@ import { getPeriod } from '@sampan/domain/insights/periods';
 import { useCallback, useMemo } from 'react';
 import * as z from 'zod';
 
+import { CACHE_KEY_PREFIX } from '../services/sync/storedJson';
 import { useSortedCustomers } from './customers';
 import { useLocalValue, useSession } from './session/hooks';
 import { useRemoteValue } from './useRemoteValue';
 
-const CACHE_KEY = 'insights';
+const CACHE_KEY = `${CACHE_KEY_PREFIX}insights`;
 const CACHE_SIZE = 6;
 const cacheSchema = z.array(z.object({ key: z.string(), activity: activitySchema }));
 

@@ -4,9 +4,10 @@ import type { Period } from '@sampan/domain/insights/periods';
 import * as z from 'zod';
 
 import { useAppNavigation } from '../../navigation/routeTypes';
+import { CACHE_KEY_PREFIX } from '../../services/sync/storedJson';
 import { useLocalValue, useSession } from '../../store/session/hooks';
 
-const DRILL_DOWN_KEY = 'insights/drillDown';
+const DRILL_DOWN_KEY = `${CACHE_KEY_PREFIX}drillDown`;
 
 const drillDownSchema = z.union([
   z.object({ title: z.string(), customerIds: z.array(z.string()) }),
