@@ -72,6 +72,18 @@ export function defineConflictScenarios(startServer) {
     ]);
   });
 
+  test('a delayed request cannot apply an edit that is listed as not saved', async () => {
+    const device = await simulation.addOfflineDevice(amy);
+    await device.submitEdit(createFollowUp('visit', 'chan'));
+    await simulation.applyEditsAsAdmin(updateCustomer('chan', { ownerId: ben.id }));
+    await simulation.syncDevices();
+    await simulation.applyEditsAsAdmin(updateCustomer('chan', { ownerId: amy.id }));
+
+    const result = await device.remote.submitEdit(device.state.notSavedEntries[0].edit);
+
+    expect(result).toEqual({ status: 'rejected', reason: 'noAccess' });
+  });
+
   test('of offline notes for two customers, only the one for the deleted customer is rejected', async () => {
     await insertCustomer(simulation.server, { id: 'lai' });
     const device = await simulation.addOfflineDevice(amy);

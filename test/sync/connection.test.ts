@@ -7,7 +7,7 @@ import { amy, ben, insertCustomer } from './support/fixtures';
 import { startMemoryServer } from './support/memoryServer';
 import { createFollowUp } from './support/payloads';
 import { startSimulation, type Simulation } from './support/Simulation';
-import { sleep, waitForever } from './support/time';
+import { skipTime, sleep, waitForever } from './support/time';
 
 let simulation: Simulation;
 let device: Device;
@@ -44,7 +44,7 @@ test('a launch on a network that hangs shows the replica while still connecting'
 test('after a whole day on a network that hangs, an edit is sent without any prompt', async () => {
   device.network.setMode('hanging');
   await device.submitEdit(createFollowUp('visit', 'chan'));
-  vi.setSystemTime(Date.now() + DAY_MS);
+  skipTime(DAY_MS);
   await sleep(HOUR_MS);
   expect(device.state).toMatchObject({ connectionStatus: 'offline', stuckEditId: null });
 

@@ -14,7 +14,7 @@ import { startMemoryServer } from './support/memoryServer';
 import { EMPTY_CACHE_SNAPSHOT } from './support/Network';
 import { createFollowUp, deleteCustomer, updateCustomer, updateFollowUp } from './support/payloads';
 import { startSimulation, type Simulation } from './support/Simulation';
-import { sleep, waitUntil } from './support/time';
+import { skipTime, sleep, waitUntil } from './support/time';
 
 let server;
 let simulation: Simulation;
@@ -79,7 +79,7 @@ test('a schedule entry leaves the replica 31 days after its end', async () => {
   const device = await simulation.addOfflineDevice(amy);
   expect(device.listIds('scheduleEntries')).toEqual(['lunch']);
 
-  vi.setSystemTime(Date.now() + 2 * DAY_MS);
+  skipTime(2 * DAY_MS);
   device.network.setMode('online');
   await sleep(MINUTE_MS);
   await device.restart();
@@ -158,4 +158,20 @@ test('a follow-up edited between a merge and its trigger leaves storage with the
   await simulation.syncDevices();
 
   expect([...device.storage.items.values()].join()).not.toContain('Confidential');
+});
+
+test('of two tied follow-ups beyond the window, the one that was fetched does not replace the last', async () => {
+  shrinkReplicaWindows();
+  await insertCustomer(server, { id: 'lai' });
+  const occurredAt = Date.now() - 30 * DAY_MS;
+  await simulation.applyEditsAsAdmin(
+    createFollowUp('tied-a', 'lai', { occurredAt }),
+    createFollowUp('tied-b', 'lai', { occurredAt }),
+  );
+  skipTime(HOUR_MS);
+  const device = await simulation.addSyncedDevice(amy);
+
+  await device.engine.fetchRecord({ collection: 'followUps', id: 'tied-a' });
+
+  expect(device.state.tables.customers.get('lai').lastFollowUpId).toBe('tied-b');
 });

@@ -81,6 +81,19 @@ test('a denial that arrives after the engine has stopped sends nothing more', as
   expect(device.listStorageKeys('queue')).toHaveLength(1);
 });
 
+test('an edit that was applied before it was set aside is not applied again by a retry', async () => {
+  await device.submitEdit(updateCustomer('chan', { company: 'Older' }));
+  const [{ edit }] = device.state.pendingEntries;
+  await device.remote.submitEdit(edit);
+  await device.engine.setEditAside(edit.id);
+  await simulation.applyEditsAsAdmin(updateCustomer('chan', { company: 'Newer' }));
+
+  await device.engine.retryEdit(device.state.notSavedEntries[0]);
+  await simulation.syncDevices();
+
+  expect(device.state.tables.customers.get('chan').company).toBe('Newer');
+});
+
 test('a corrupt entry keeps its text and does not block the queue', async () => {
   await device.submitEdit(createFollowUp('first', 'chan', { note: 'Typed text' }));
   await device.submitEdit(createFollowUp('second', 'chan'));

@@ -1,7 +1,9 @@
 import { HOUR_MS, MINUTE_MS } from '@sampan/domain/time/durations';
 import { StorageFullError } from '@sampan/mobile/src/services/sync/errors';
+import { removeStoredReplica } from '@sampan/mobile/src/services/sync/ReplicaStorage';
 import { beforeEach, describe, expect, test } from 'vitest';
 
+import { createMemoryStorage } from '../support/memoryStorage';
 import type { Device } from './support/Device';
 import { amy, insertCustomer } from './support/fixtures';
 import { startMemoryServer } from './support/memoryServer';
@@ -31,6 +33,20 @@ async function startDevice(followUpCount, limits = {}) {
 
 beforeEach(() => {
   simulation = startSimulation(startMemoryServer());
+});
+
+test('removing the stored replica also removes cached server data, but no draft', async () => {
+  const draftKey = 'user/amy/local/draft/customer';
+  const storage = createMemoryStorage(
+    new Map([
+      ['user/amy/local/cache/insights', '[]'],
+      [draftKey, '{}'],
+    ]),
+  );
+
+  await removeStoredReplica(storage, amy.id);
+
+  expect([...storage.items.keys()]).toEqual([draftKey]);
 });
 
 describe("with Android's limits", () => {

@@ -1,9 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@sampan/domain/time/durations';
 import { RemoteUnavailableError } from '@sampan/mobile/src/services/sync/errors';
 import fc from 'fast-check';
-import { vi } from 'vitest';
 
-import { sleep } from '../support/time';
+import { skipTime, sleep } from '../support/time';
 import { defineCommand, indexArbitrary, pickItem } from './command';
 import { isAccessError } from './invariants';
 
@@ -89,7 +88,7 @@ export const MEMORY_SERVER_COMMANDS = [
     'skipTime',
     5,
     { durationMs: fc.constantFrom(6 * MINUTE_MS, 9 * HOUR_MS, 2 * DAY_MS) },
-    ({ durationMs }) => vi.setSystemTime(Date.now() + durationMs),
+    ({ durationMs }) => skipTime(durationMs),
   ),
   defineCommand(
     'backdateNextCommit',

@@ -13,8 +13,6 @@ import { AppProcess } from './AppProcess';
 import type { Network } from './Network';
 import { waitUntil } from './time';
 
-const PAGE_SIZE = 2;
-
 /** One person's phone: the real sync engine over storage that outlives each launch. */
 export class Device {
   readonly storage = createMemoryStorage();
@@ -79,14 +77,14 @@ export class Device {
   }
 
   /** Pages through every record beyond the window, as a list that is scrolled to its end does. */
-  async fetchOlderRecords(collection): Promise<void> {
+  async fetchOlderRecords(collection, pageSize = 2): Promise<void> {
     const { engine } = this;
     const { completeAfter } = this.state.coverage[collection];
     if (completeAfter === null) return;
     const filters = [[COLLECTIONS[collection].window.field, '<=', completeAfter]];
     let cursor;
     do {
-      cursor = await engine.fetchPage({ collection, filters, pageSize: PAGE_SIZE, cursor });
+      cursor = await engine.fetchPage({ collection, filters, pageSize, cursor });
     } while (cursor);
   }
 

@@ -25,11 +25,11 @@ export async function readServerRecords({ database }: TestServer) {
 
 /** Visibility from owners, collaborators and participants, independently of `viewerIds`. */
 function listVisibleRecords(serverRecords, collection, { id, role }) {
+  const customersById = indexById(serverRecords.customers);
   const isManager = role !== 'staff';
   const canSeeCustomer = (customer) =>
     isManager || customer.ownerId === id || customer.collaboratorIds.includes(id);
-  const canSeeChild = ({ customerId }) =>
-    canSeeCustomer(serverRecords.customers.find((customer) => customer.id === customerId));
+  const canSeeChild = ({ customerId }) => canSeeCustomer(customersById[customerId]);
 
   const predicates = {
     customers: canSeeCustomer,

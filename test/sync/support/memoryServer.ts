@@ -33,6 +33,7 @@ export function startMemoryServer() {
   return {
     ...server,
     pendingEvents: backend.pendingEvents,
+    runJob: backend.runJob,
     /** The next commit carries a stamp from `ageMs` ago, like a transaction that took that long. */
     backdateNextCommit: (ageMs) => void (stampAgeMs = ageMs),
   };
