@@ -4,7 +4,6 @@ import {
   matchesCustomerFilters,
   type CustomerFilters,
 } from '@sampan/domain/customers/filters';
-import type { Customer } from '@sampan/domain/customers/schema';
 import { MAX_EXPORT_ROW_COUNT } from '@sampan/domain/export/api';
 import { getFollowUpQueryFilters, type FollowUpFilters } from '@sampan/domain/follow-ups/filters';
 import { createSearchMatcher } from '@sampan/domain/search/searchTerms';

@@ -98,7 +98,7 @@ export function ReportList({ heading, report, newCountLabel, children }: ReportL
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: spacing.sm },
+  header: { paddingVertical: spacing.sm },
   tiles: { alignItems: 'stretch' },
   tile: {
     flex: 1,
