@@ -14,9 +14,14 @@ import { buildStaff } from '../sample/recordBuilders';
 import { OFFLINE_ENVIRONMENT } from './processes';
 
 const WRITE_BATCH_SIZE = 500;
+const MAX_ATTEMPT_COUNT = 20;
 
-async function sendRequest(method: string, url: string): Promise<Response> {
+async function sendRequest(method: string, url: string, attemptCount = 1): Promise<Response> {
   const response = await fetch(url, { method });
+  // Firestore answers 409 while a trigger from the previous test still holds a lock.
+  if (response.status === 409 && attemptCount < MAX_ATTEMPT_COUNT) {
+    return sendRequest(method, url, attemptCount + 1);
+  }
   if (!response.ok)
     throw new Error(`${method} ${url}: ${response.status} ${await response.text()}`);
   return response;

@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 import XMLHttpRequest from 'xhr2';
 
 for (const [name, value] of Object.entries({ ...globalThis.nodeNetworking, XMLHttpRequest })) {
@@ -19,6 +20,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  NativeModules[`RNC${name}`] = { open: jest.fn(), dismiss: jest.fn() };
+}
 jest.mock('expo-secure-store', () => jest.requireActual('./secureStoreMock'));
 jest.mock('expo-notifications', () => jest.requireActual('./notificationsMock'));
 jest.mock('expo-video', () => jest.requireActual('./videoMock'));
