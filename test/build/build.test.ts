@@ -38,10 +38,8 @@ beforeAll(async () => {
     rmSync(resolveProjectPath(directory), { recursive: true, force: true });
   }
   // Vitest sets NODE_ENV to "test", which would change what Babel emits.
-  const { NODE_ENV: _nodeEnv, ...environment } = process.env;
-  await promisify(execFile)('npm', ['run', 'build'], {
-    env: { ...environment, ...BUILD_SETTINGS },
-  });
+  const env = { ...process.env, ...BUILD_SETTINGS, NODE_ENV: undefined };
+  await promisify(execFile)('npm', ['run', 'build'], { env });
 });
 
 describe.each(['ios', 'android', 'web'])('the %s bundle', (platform) => {
