@@ -1,3 +1,5 @@
+import { SOURCE_NAMES } from '@sampan/domain/records/valueNames';
+
 import { defineMessages } from './defineMessages';
 
 export const customerMessages = defineMessages({
@@ -31,14 +33,7 @@ export const customerMessages = defineMessages({
       ownerId: 'Owner',
       collaboratorIds: 'Collaborators',
     },
-    sources: {
-      referral: 'Referral',
-      website: 'Website',
-      event: 'Event',
-      social: 'Social',
-      'walk-in': 'Walk-in',
-      other: 'Other',
-    },
+    sources: SOURCE_NAMES.en,
     levelBadge: 'Level {{level}}',
     moreFields: 'More details',
     storedPhone: 'Will be saved as {{phone}}',
@@ -91,14 +86,7 @@ export const customerMessages = defineMessages({
       ownerId: '負責人',
       collaboratorIds: '協作人',
     },
-    sources: {
-      referral: '轉介',
-      website: '網站',
-      event: '活動',
-      social: '社交媒體',
-      'walk-in': '親臨查詢',
-      other: '其他',
-    },
+    sources: SOURCE_NAMES['zh-Hant'],
     levelBadge: '{{level}} 級',
     moreFields: '更多資料',
     storedPhone: '將儲存為 {{phone}}',

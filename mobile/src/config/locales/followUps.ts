@@ -1,3 +1,5 @@
+import { METHOD_NAMES, OUTCOME_NAMES, STAGE_NAMES } from '@sampan/domain/records/valueNames';
+
 import { defineMessages } from './defineMessages';
 
 export const followUpMessages = defineMessages({
@@ -24,16 +26,9 @@ export const followUpMessages = defineMessages({
       staffId: 'Logged by',
     },
     notePlaceholder: 'What was said, and what happens next',
-    methods: { call: 'Call', meeting: 'Meeting', message: 'Message', email: 'E-mail' },
-    outcomes: { reached: 'Reached', noAnswer: 'No answer' },
-    stages: {
-      new: 'New',
-      contacted: 'Contacted',
-      proposal: 'Proposal',
-      negotiating: 'Negotiating',
-      won: 'Won',
-      lost: 'Lost',
-    },
+    methods: METHOD_NAMES.en,
+    outcomes: OUTCOME_NAMES.en,
+    stages: STAGE_NAMES.en,
     nextActionOn: 'Next action: {{date}}',
     changeNextAction: 'Change next action',
     history: 'Stage history',
@@ -71,16 +66,9 @@ export const followUpMessages = defineMessages({
       staffId: '記錄人',
     },
     notePlaceholder: '談了甚麼，下一步怎樣',
-    methods: { call: '電話', meeting: '會面', message: '訊息', email: '電郵' },
-    outcomes: { reached: '已聯絡上', noAnswer: '未有回應' },
-    stages: {
-      new: '新查詢',
-      contacted: '已聯絡',
-      proposal: '已提交建議書',
-      negotiating: '洽談中',
-      won: '已成交',
-      lost: '未能成交',
-    },
+    methods: METHOD_NAMES['zh-Hant'],
+    outcomes: OUTCOME_NAMES['zh-Hant'],
+    stages: STAGE_NAMES['zh-Hant'],
     nextActionOn: '下一步行動：{{date}}',
     changeNextAction: '更改下一步行動',
     history: '階段記錄',

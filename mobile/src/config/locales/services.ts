@@ -1,4 +1,4 @@
-import { SERVICE_TYPE_NAMES } from '@sampan/domain/service-records/searchKey';
+import { SERVICE_STATUS_NAMES, SERVICE_TYPE_NAMES } from '@sampan/domain/records/valueNames';
 
 import { defineMessages } from './defineMessages';
 
@@ -24,12 +24,7 @@ export const serviceMessages = defineMessages({
       repeatsYearly: 'Repeats yearly',
     },
     types: SERVICE_TYPE_NAMES.en,
-    statuses: {
-      pending: 'Pending',
-      in_progress: 'In progress',
-      completed: 'Completed',
-      cancelled: 'Cancelled',
-    },
+    statuses: SERVICE_STATUS_NAMES.en,
     dueStates: { overdue: 'Overdue', dueSoon: 'Due soon' },
     dueOn: 'Due {{date}}',
     noDueDate: 'No due date',
@@ -62,12 +57,7 @@ export const serviceMessages = defineMessages({
       repeatsYearly: '每年重複',
     },
     types: SERVICE_TYPE_NAMES['zh-Hant'],
-    statuses: {
-      pending: '待處理',
-      in_progress: '進行中',
-      completed: '已完成',
-      cancelled: '已取消',
-    },
+    statuses: SERVICE_STATUS_NAMES['zh-Hant'],
     dueStates: { overdue: '已逾期', dueSoon: '即將到期' },
     dueOn: '{{date}}到期',
     noDueDate: '沒有到期日',
