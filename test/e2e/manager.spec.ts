@@ -70,25 +70,25 @@ test('manager: insights count a win once, and each figure opens its records', as
   const page = await openApp(manager);
   await openFromMenu(page, 'Insights');
 
-  await expect(getButton(page, 'Win rate: 50%')).toBeVisible();
-  await expect(getButton(page, 'Referral: 1 won, 0 lost · 100%')).toBeVisible();
-  await getButton(getItems(page, 'results'), 'Won: 1').click();
+  await expect(getButton(page, '50% Win rate')).toBeVisible();
+  await expect(getButton(page, 'Referral 1 won, 0 lost · 100%')).toBeVisible();
+  await getButton(getItems(page, 'results'), '1 Won').click();
   await expect(getItems(page, 'customer-row')).toHaveText([/陳大文/]);
   await getButton(page, 'Back').click();
-  await getButton(page, 'Follow-ups: 3').click();
+  await getButton(page, '3 Follow-ups').click();
   await expect(getItems(page, 'follow-up-row')).toHaveCount(3);
 });
 
 test('manager: offline, insights show the last figures with their time', async ({ openApp }) => {
   const page = await openApp(manager);
   await openFromMenu(page, 'Insights');
-  await expect(getButton(page, 'Win rate: 50%')).toBeVisible();
+  await expect(getButton(page, '50% Win rate')).toBeVisible();
   await waitForStoredReplica(page, manager);
 
   await disconnectFirebase(page);
   await page.reload();
 
-  await expect(getButton(page, 'Win rate: 50%')).toBeVisible();
+  await expect(getButton(page, '50% Win rate')).toBeVisible();
   await expect(getText(page, 'Figures as of')).toBeVisible();
 });
 

@@ -174,7 +174,7 @@ test('a quick log that closes the deal offers no Undo', async ({ openApp }) => {
 test('a next action is postponed from the Today screen', async ({ openApp }) => {
   await insertOverdueCustomers();
   const page = await openApp(amy);
-  await getButton(page, 'Overdue: 2').click();
+  await getButton(page, '2 Overdue').click();
 
   await getButton(page, 'Postpone 陳大文').click();
   await getField(page, 'Next action').fill(toCalendarDate(Date.now() + 9 * DAY_MS));
@@ -264,7 +264,7 @@ test('manager: fewer going-cold days put a customer on Today', async ({ openApp 
     ],
   });
   const page = await openApp(manager);
-  await expect(getButton(page, 'Going cold: 0')).toBeVisible();
+  await expect(getButton(page, '0 Going cold')).toBeVisible();
 
   await getButton(page, 'Menu').click();
   await getButton(page, 'Going-cold rules').click();

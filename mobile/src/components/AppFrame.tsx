@@ -24,9 +24,9 @@ export function AppFrame({ i18n, children }: PropsWithChildren<{ i18n: I18n }>) 
           <KeyboardAvoidingFrame>
             <SafeAreaView role="main" style={styles.page}>
               {children}
+              <ToastHost />
             </SafeAreaView>
           </KeyboardAvoidingFrame>
-          <ToastHost />
         </SafeAreaProvider>
       </I18nextProvider>
     </GestureHandlerRootView>

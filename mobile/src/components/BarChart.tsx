@@ -23,7 +23,7 @@ export function BarChart({ bars, maxValue }: { bars: readonly Bar[]; maxValue?: 
       {bars.map(({ label, value, valueText = String(value), tone, onPress }) => (
         <Touchable
           key={label}
-          aria-label={`${label}: ${valueText}`}
+
           onPress={onPress}
           style={styles.row}
         >

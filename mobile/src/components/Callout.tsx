@@ -5,6 +5,7 @@ import { getTintStyle, radii, spacing, type Tone } from '../config/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { layoutStyles, Row } from './Layout';
+import { useErrorAnnouncement } from './useErrorAnnouncement';
 
 interface CalloutProps {
   message: string;
@@ -15,6 +16,7 @@ interface CalloutProps {
 
 /** A tinted strip of text. Screen readers announce the danger tone at once. */
 export function Callout({ message, tone = 'info', icon, action }: CalloutProps) {
+  useErrorAnnouncement(tone === 'danger' ? message : undefined);
   const defaultIcon = tone === 'info' ? 'information-circle-outline' : 'alert-circle-outline';
   return (
     <Row role={tone === 'danger' ? 'alert' : undefined} style={[styles.strip, getTintStyle(tone)]}>

@@ -6,6 +6,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, layoutStyles } from './Layout';
 import { Touchable } from './Touchable';
+import { useErrorAnnouncement } from './useErrorAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -15,6 +16,7 @@ export interface FieldProps {
 
 /** A label above a control, and its error or hint below. */
 export function Field({ label, hint, error, children }: PropsWithChildren<FieldProps>) {
+  useErrorAnnouncement(error && `${label}: ${error}`);
   const message = error ?? hint;
   return (
     <Column gap="xs">

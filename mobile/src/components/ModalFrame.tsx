@@ -4,6 +4,8 @@ import { Modal, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-n
 import { colors } from '../config/theme';
 import { KeyboardAvoidingFrame } from './KeyboardAvoidingFrame';
 import { layoutStyles } from './Layout';
+import { OverlayContext, OverlayHost, OverlayPortal } from './OverlayHost';
+import { PrivacyCover } from './PrivacyCover';
 
 /** A native modal covers every view, so a lock screen has to hide modals through this context. */
 export const ModalsHiddenContext = createContext(false);
@@ -18,6 +20,24 @@ type ModalFrameProps = PropsWithChildren<{
 /** The scrim under dialogs, sheets and the drawer. It is open for as long as it is mounted. */
 export function ModalFrame({ label, onClose, style, children }: ModalFrameProps) {
   const isHidden = useContext(ModalsHiddenContext);
+  const isNested = useContext(OverlayContext) !== null;
+  const content = (
+    <View style={styles.scrim}>
+      <KeyboardAvoidingFrame>
+        <View style={[layoutStyles.fill, style]}>
+          <View
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+          />
+          {children}
+        </View>
+      </KeyboardAvoidingFrame>
+    </View>
+  );
+
+  // UIKit dismisses only the inner of two native modals that close together, leaving the outer one.
+  if (isNested && Platform.OS === 'ios') return <OverlayPortal>{content}</OverlayPortal>;
   return (
     <Modal
       transparent
@@ -27,18 +47,8 @@ export function ModalFrame({ label, onClose, style, children }: ModalFrameProps)
       visible={!isHidden}
       onRequestClose={onClose}
     >
-      <View style={styles.scrim}>
-        <KeyboardAvoidingFrame>
-          <View style={[layoutStyles.fill, style]}>
-            <View
-              style={StyleSheet.absoluteFill}
-              onStartShouldSetResponder={() => true}
-              onResponderRelease={onClose}
-            />
-            {children}
-          </View>
-        </KeyboardAvoidingFrame>
-      </View>
+      <OverlayHost>{content}</OverlayHost>
+      <PrivacyCover />
     </Modal>
   );
 }

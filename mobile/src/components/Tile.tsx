@@ -16,7 +16,6 @@ interface TileProps {
 export function Tile({ figure, caption, tone, isSelected, onPress }: TileProps) {
   return (
     <Touchable
-      aria-label={`${caption}: ${figure}`}
       onPress={onPress}
       style={[styles.tile, getTintStyle(tone), !isSelected && styles.unselected]}
     >

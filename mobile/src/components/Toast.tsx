@@ -74,7 +74,15 @@ export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
   // A toast may name a customer, so none is shown over the lock.
   if (useContext(ModalsHiddenContext)) return null;
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottom + BOTTOM_OFFSET} />;
+  // The app's frame avoids the keyboard. The library would do so again, and on iOS only.
+  return (
+    <Toast
+      avoidKeyboard={false}
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={bottom + BOTTOM_OFFSET}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

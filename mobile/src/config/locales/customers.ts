@@ -52,10 +52,9 @@ export const customerMessages = defineMessages({
     minimumFollowUpCount: 'all its follow-ups ({{heldCount, number}} or more)',
     serviceCount_one: '{{count, number}} service',
     serviceCount_other: '{{count, number}} services',
-    channels: { call: 'Call', whatsapp: 'WhatsApp', email: 'E-mail', wechat: 'WeChat' },
+    channels: { call: 'Call', whatsapp: 'WhatsApp', email: 'E-mail', wechat: 'WeChat (copy ID)' },
     importedContact: 'Last contact before import',
     contactFailed: 'No app on this device can open this.',
-    wechatIdCopied: 'WeChat ID copied',
   },
   'zh-Hant': {
     tab: '客戶',
@@ -102,9 +101,8 @@ export const customerMessages = defineMessages({
     followUpCount_other: '{{count, number}} 項跟進記錄',
     minimumFollowUpCount: '所有跟進記錄（最少 {{heldCount, number}} 項）',
     serviceCount_other: '{{count, number}} 項服務',
-    channels: { call: '致電', whatsapp: 'WhatsApp', email: '電郵', wechat: '微信' },
+    channels: { call: '致電', whatsapp: 'WhatsApp', email: '電郵', wechat: '微信（複製微信號）' },
     importedContact: '匯入前最後聯絡',
     contactFailed: '此裝置沒有可開啟的應用程式。',
-    wechatIdCopied: '已複製微信號',
   },
 });

@@ -25,7 +25,7 @@ export function ChangePasswordScreen() {
   const changePassword = async (change: PasswordChange) => {
     await controller.changePassword(change);
     showToast(t('account.passwordChanged'));
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   };
 
   return (

@@ -1,19 +1,15 @@
 import { useEffect, useState, type PropsWithChildren } from 'react';
-import { AppState, StyleSheet, View } from 'react-native';
+import { AppState } from 'react-native';
 
-import { BrandMark } from '../../components/BrandMark';
 import { ConfirmProvider } from '../../components/ConfirmProvider';
 import { Cover } from '../../components/Cover';
 import { ModalsHiddenContext } from '../../components/ModalFrame';
-import { colors } from '../../config/theme';
+import { IsObscuredContext, PrivacyCover } from '../../components/PrivacyCover';
 import { useLockState, useSessionController } from '../../store/session/hooks';
 import { LockScreen } from './LockScreen';
 
-/**
- * Locks after a long absence. Meanwhile it blanks the screen, whose last frame the system shows in
- * the app switcher and again on return, before the lock can render.
- */
-function BackgroundGuard() {
+/** Locks after a long absence. Returns whether the app is in the background. */
+function useBackgroundLock(): boolean {
   const { lock } = useSessionController();
   const [isInBackground, setIsInBackground] = useState(false);
 
@@ -31,17 +27,13 @@ function BackgroundGuard() {
     return () => subscription.remove();
   }, [lock]);
 
-  if (!isInBackground) return null;
-  return (
-    <View style={[StyleSheet.absoluteFill, styles.blank]}>
-      <BrandMark size={64} />
-    </View>
-  );
+  return isInBackground;
 }
 
 /** Covers `children` while the session is locked. They stay mounted, so forms keep their text. */
 export function LockGate({ children }: PropsWithChildren) {
   const { isLocked, isBiometricEnabled } = useLockState();
+  const isInBackground = useBackgroundLock();
   return (
     <Cover
       isCovering={isLocked}
@@ -53,12 +45,10 @@ export function LockGate({ children }: PropsWithChildren) {
         </ModalsHiddenContext>
       }
     >
-      {children}
-      {isBiometricEnabled && <BackgroundGuard />}
+      <IsObscuredContext value={isBiometricEnabled && isInBackground}>
+        {children}
+        <PrivacyCover />
+      </IsObscuredContext>
     </Cover>
   );
 }
-
-const styles = StyleSheet.create({
-  blank: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.page },
-});

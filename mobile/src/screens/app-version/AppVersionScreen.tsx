@@ -53,7 +53,7 @@ function AppVersionForm({ savedConfig }: { savedConfig: AppConfig }) {
     await callFunction(setAppConfigContract, config);
     clearDraft();
     showToast(t('common.saved'));
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
     await checker.applyConfig(config);
   };
 

@@ -44,6 +44,5 @@ export function useContactCustomer() {
       showToast(t('customers.contactFailed'), { tone: 'danger' });
       return;
     }
-    if (channel === 'wechat') showToast(t('customers.wechatIdCopied'));
   };
 }

@@ -141,7 +141,7 @@ export function CustomerFormFields({
         )}
       </FormField>
       {showsExtraFields ? (
-        <ExtraFields form={form} />
+        <ExtraFields form={form} customer={customer} />
       ) : (
         <Button
           variant="secondary"

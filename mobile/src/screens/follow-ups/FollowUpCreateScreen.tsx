@@ -38,6 +38,7 @@ export function FollowUpCreateScreen() {
   const { form, isDraftRestored, clearDraft } = useDraftForm({
     draftKey: `followUp/new/${initialCustomerId}`,
     schema: followUpFormSchema,
+    timeDependentFields: ['occurredAt'],
     initialValues: {
       customerId: initialCustomerId,
       method: 'call',

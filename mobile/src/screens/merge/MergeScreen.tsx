@@ -52,7 +52,7 @@ function MergeForm({ survivor, duplicate }: { survivor: Customer; duplicate: Cus
       fieldsFromDuplicate,
     });
     showToast(t('merge.merged'));
-    navigation.replace('CustomerDetail', { customerId: survivor.id });
+    if (navigation.isFocused()) navigation.replace('CustomerDetail', { customerId: survivor.id });
   });
 
   return (

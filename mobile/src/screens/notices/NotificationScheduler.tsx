@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
@@ -61,9 +62,9 @@ export function NotificationScheduler() {
   useEffect(
     () =>
       deviceNotifications.subscribeToTaps((target) => {
-        if (target?.screen === 'entry')
-          navigation.push('ScheduleEntry', { entryId: target.entryId });
-        else navigation.navigate(target ? 'Today' : 'Notices');
+        if (target?.screen !== 'entry') return navigation.navigate(target ? 'Today' : 'Notices');
+        // Outside a screen, `navigation` is the container, which has no `push`.
+        navigation.dispatch(StackActions.push('ScheduleEntry', { entryId: target.entryId }));
       }),
     [navigation],
   );

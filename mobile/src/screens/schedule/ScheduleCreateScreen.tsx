@@ -33,6 +33,7 @@ export function ScheduleCreateScreen() {
   const { form, isDraftRestored, clearDraft } = useDraftForm({
     draftKey: `scheduleEntry/new/${customerId}`,
     schema: entryFormSchema,
+    timeDependentFields: ['start', 'end'],
     initialValues: {
       title: purpose === 'nextAction' ? t('schedule.nextActionTitle') : '',
       start,

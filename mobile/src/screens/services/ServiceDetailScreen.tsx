@@ -6,6 +6,7 @@ import {
 } from '@sampan/domain/edits/pickChangedFields';
 import { getDueState } from '@sampan/domain/service-records/rules';
 import { serviceFieldsSchema, type ServiceRecord } from '@sampan/domain/service-records/schema';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 
@@ -87,9 +88,10 @@ interface ServiceDetailProps {
   service: ServiceRecord;
   customer: Customer;
   savedValues: DetailFormValues;
+  isRemount: boolean;
 }
 
-function ServiceDetail({ service, customer, savedValues }: ServiceDetailProps) {
+function ServiceDetail({ service, customer, savedValues, isRemount }: ServiceDetailProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { engine } = useSession();
@@ -128,7 +130,7 @@ function ServiceDetail({ service, customer, savedValues }: ServiceDetailProps) {
   };
 
   return (
-    <FormScreen form={form} onSubmit={saveChanges} isDraftRestored={isDraftRestored}>
+    <FormScreen form={form} onSubmit={saveChanges} isDraftRestored={isDraftRestored && !isRemount}>
       <CustomerLink customer={customer} />
       <ServiceSummary service={service} />
       <FormField control={control} name="status">
@@ -167,24 +169,33 @@ function ServiceDetail({ service, customer, savedValues }: ServiceDetailProps) {
   );
 }
 
+function LiveServiceDetail({
+  service,
+  customer,
+}: Pick<ServiceDetailProps, 'service' | 'customer'>) {
+  const savedValues = {
+    ...pickSchemaFields(progressSchema, service),
+    ...pickSchemaFields(contactSchema, customer),
+  };
+  const key = JSON.stringify(savedValues);
+  const [firstKey] = useState(key);
+  // The inputs are uncontrolled, so new saved values remount them. The draft carries typed text over.
+  return (
+    <ServiceDetail
+      key={key}
+      isRemount={key !== firstKey}
+      service={service}
+      customer={customer}
+      savedValues={savedValues}
+    />
+  );
+}
+
 export function ServiceDetailScreen() {
   const { serviceId } = useRouteParams<'ServiceDetail'>();
   const service = useLastDefined(useRecord('serviceRecords', serviceId));
   const customer = useLastDefined(useRecord('customers', service?.customerId));
   if (!service || !customer)
     return <MissingRecordView collection="serviceRecords" id={serviceId} />;
-
-  const savedValues = {
-    ...pickSchemaFields(progressSchema, service),
-    ...pickSchemaFields(contactSchema, customer),
-  };
-  // The inputs are uncontrolled, so new saved values remount them. The draft carries typed text over.
-  return (
-    <ServiceDetail
-      key={JSON.stringify(savedValues)}
-      service={service}
-      customer={customer}
-      savedValues={savedValues}
-    />
-  );
+  return <LiveServiceDetail service={service} customer={customer} />;
 }

@@ -26,6 +26,7 @@ export function ServiceCreateScreen() {
   const { form, isDraftRestored, clearDraft } = useDraftForm({
     draftKey: `service/new/${initialCustomerId}`,
     schema: serviceFormSchema,
+    timeDependentFields: ['startDate'],
     initialValues: {
       customerId: initialCustomerId,
       ownerId: actor.id,

@@ -17,6 +17,8 @@ interface DraftFormOptions<Input, Output> {
   schema: z.ZodType<Output, Input>;
   /** Read once, when the form opens. */
   initialValues: Input;
+  /** Fields whose initial value depends on the time of opening, so a draft always includes them. */
+  timeDependentFields?: (keyof Input)[];
 }
 
 /** Asks before leaving while a draft is stored under `storageKey`. */
@@ -47,7 +49,7 @@ export function useDraftForm<Input extends FieldValues, Output extends FieldValu
 ) {
   const { localValues } = useSession();
   const storageKey = `draft/${options.draftKey}`;
-  const [initialValues] = useState(options.initialValues);
+  const [{ initialValues, timeDependentFields }] = useState(options);
   const [restoredDraft] = useState(() => localValues.getValue(storageKey, draftSchema));
   const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(options.schema),
@@ -61,10 +63,12 @@ export function useDraftForm<Input extends FieldValues, Output extends FieldValu
         formState: { values: true },
         callback({ values }) {
           const changes = pickChangedFields(initialValues, values);
-          localValues.setValue(storageKey, hasFields(changes) ? changes : undefined);
+          if (!hasFields(changes)) return localValues.setValue(storageKey, undefined);
+          for (const field of timeDependentFields ?? []) changes[field] = values[field];
+          localValues.setValue(storageKey, changes);
         },
       }),
-    [form, initialValues, localValues, storageKey],
+    [form, initialValues, timeDependentFields, localValues, storageKey],
   );
 
   return {

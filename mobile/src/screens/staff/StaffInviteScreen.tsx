@@ -31,7 +31,7 @@ export function StaffInviteScreen() {
     await inviteStaff(newStaff);
     clearDraft();
     showToast(t('staff.linkSent', { email: newStaff.email }));
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   };
 
   return (

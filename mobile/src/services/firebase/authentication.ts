@@ -76,6 +76,10 @@ export function keepCredentialInMemory({ auth }: FirebaseClient): Promise<void> 
   return setPersistence(auth, inMemoryPersistence);
 }
 
+export function storeCredential({ auth, persistence }: FirebaseClient): Promise<void> {
+  return setPersistence(auth, persistence);
+}
+
 export function signInWithPassword(client: FirebaseClient, email: string, password: string) {
   const requestAccount = async () => {
     const { user } = await signInWithEmailAndPassword(client.auth, email, password);
@@ -84,7 +88,7 @@ export function signInWithPassword(client: FirebaseClient, email: string, passwo
       await clearCredential(client);
       throw new RequestRejectedError(account.status);
     }
-    await setPersistence(client.auth, client.persistence);
+    await storeCredential(client);
     return account;
   };
   return awaitAuthRequest(requestAccount());

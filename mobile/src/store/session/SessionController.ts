@@ -10,6 +10,7 @@ import {
   keepCredentialInMemory,
   replacePassword,
   signInWithPassword,
+  storeCredential,
 } from '../../services/firebase/authentication';
 import { reportError } from '../../services/reportError';
 import type { AccountStatus, SessionEndReason } from '../../services/sync/ports';
@@ -103,9 +104,18 @@ export class SessionController {
   async changePassword({ currentPassword, newPassword }: PasswordChange): Promise<void> {
     const { firebase } = this.services;
     await confirmPassword(firebase, currentPassword);
+    const previousLockState = this.lock.store.getState();
     // Before the request, because the server may apply it without the response arriving.
     await this.lock.recordPasswordChange();
-    await replacePassword(firebase, newPassword);
+    try {
+      await replacePassword(firebase, newPassword);
+    } catch (error) {
+      if (error instanceof RequestRejectedError && !previousLockState.passwordRequiredReason) {
+        await storeCredential(firebase);
+        await this.lock.updateState(previousLockState);
+      }
+      throw error;
+    }
   }
 
   /** Removes the replica and the credential. The queue stays for this person's next sign-in. */

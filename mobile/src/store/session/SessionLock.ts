@@ -129,7 +129,7 @@ export class SessionLock {
     await this.dependencies.removeStoredCredential();
   }
 
-  private async updateState(changes: Partial<LockState>): Promise<void> {
+  async updateState(changes: Partial<LockState>): Promise<void> {
     this.store.setState(changes);
     const settings = settingsSchema.parse(this.store.getState());
     await this.dependencies.storage.setItem(SETTINGS_KEY, JSON.stringify(settings));
