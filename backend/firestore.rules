@@ -95,8 +95,10 @@ service cloud.firestore {
       return isCaller(data.updatedBy) && isRecent(data.updatedAt);
     }
 
+    // The pattern is idSchema's. No function would accept a record with any other id.
     function isScopedCreation(data, keys) {
-      return hasExactKeys(data, keys.concat([
+      return request.resource.id.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}')
+        && hasExactKeys(data, keys.concat([
           'syncAt', 'revision', 'deleted', 'viewerIds', 'accessVersion',
           'createdAt', 'updatedAt', 'updatedBy'
         ]))

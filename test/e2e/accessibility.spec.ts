@@ -87,7 +87,7 @@ async function insertOneOfEach() {
 
 async function expectNoSeriousViolations(page, screenName) {
   await expect(page.getByRole('heading').first()).toBeVisible();
-  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await expect(page.getByRole('progressbar'), screenName).toHaveCount(0);
   await page.evaluate(axeSource);
   const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
   const findings = violations

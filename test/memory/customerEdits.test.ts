@@ -109,6 +109,23 @@ test("a late call log that chose no stage does not undo a colleague's progress",
   expect(await readCustomer()).toMatchObject({ stage: 'proposal', lastFollowUpId: 'late' });
 });
 
+test("a late progress update of the latest-chosen follow-up sets the customer's stage", async () => {
+  await firm.applyEdits(
+    ben,
+    buildFollowUpCreation('first', 'chan', { stage: 'contacted', stageChosenAt: 2000 }),
+    buildFollowUpCreation('second', 'chan', { stage: 'negotiating', stageChosenAt: 3000 }),
+  );
+
+  await firm.applyEdits(amy, {
+    kind: 'followUp.updateProgress',
+    recordId: 'second',
+    stage: 'proposal',
+    stageChosenAt: 1000,
+  });
+
+  expect(await readCustomer()).toMatchObject({ stage: 'proposal' });
+});
+
 test('no answer does not count as reaching the customer', async () => {
   await firm.applyEdits(amy, buildFollowUpCreation('call', 'chan', { outcome: 'noAnswer' }));
 

@@ -81,6 +81,36 @@ test('repeating the request changes nothing', async () => {
   expect(await readSurvivor()).toEqual(expectedSurvivor);
 });
 
+test("both names survive when the duplicate's other name is the survivor's name", async () => {
+  await firm.applyEdits(
+    amy,
+    buildCustomerCreation('first', amy.id, { name: '黃美玲' }),
+    buildCustomerCreation('second', amy.id, { name: 'May Wong', otherName: '黃美玲' }),
+  );
+
+  await firm.callAndSettle(manager, 'mergeCustomers', {
+    ...REQUEST,
+    survivorId: 'first',
+    duplicateId: 'second',
+  });
+
+  expect(await firm.readRecord('customers', 'first')).toMatchObject({
+    name: '黃美玲',
+    otherName: 'May Wong',
+  });
+});
+
+test('a notice about the duplicate stays until the survivor is erased', async () => {
+  expect(await firm.listNotices(carmen)).toContainEqual(
+    expect.objectContaining({ customerId: 'duplicate' }),
+  );
+
+  await firm.applyEdits(amy, buildDeletion('customer', 'survivor'));
+  await firm.callAndSettle(manager, 'eraseCustomer', { customerId: 'survivor' });
+
+  expect(await firm.listNotices(carmen)).toEqual([]);
+});
+
 describe('a late edit of the merged-away customer', () => {
   test('adds its follow-up and service to the survivor', async () => {
     await firm.applyEdits(

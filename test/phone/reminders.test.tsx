@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { DAY_MS } from '@sampan/domain/time/durations';
 import { toCalendarDate, toInstant } from '@sampan/domain/time/hongKongTime';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
+import { Linking, Modal, Platform } from 'react-native';
 
 import { buildCustomer, buildScheduleEntry } from '../../dev/sample/recordBuilders';
 import { getAccount } from '../../dev/testAccounts';
@@ -126,4 +126,17 @@ test('the quick log is waiting after the app was killed during a call', async ()
   await launchApp();
 
   expect(await screen.findByRole('button', { name: 'Spoke' })).toBeOnTheScreen();
+});
+
+test('discarding a typed note closes the dialog and the quick log under it', async () => {
+  await launchAs(carmen);
+  await pressButton('Call 陳大文');
+  await fillField('Note', '想要九折');
+
+  await pressButton('Close');
+  await screen.findByText('Discard your changes?');
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 1 : 2);
+  await pressButton('Discard');
+
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0);
 });

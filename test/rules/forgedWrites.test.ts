@@ -240,3 +240,9 @@ test("the callable does not apply another person's queued edit", async () => {
     code: 'functions/unauthenticated',
   });
 });
+
+test.each(['a.b', 'x'.repeat(129)])('a customer cannot be created with the id %s', async (id) => {
+  const { commit } = await prepareEdit(() => buildCustomerCreation(id, amy.id));
+
+  expect(await commit()).toBe('denied');
+});

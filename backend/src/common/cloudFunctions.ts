@@ -24,9 +24,10 @@ export const FUNCTION_OPTIONS = { region: FUNCTIONS_REGION, memory: '1GiB' } as 
 
 export function toCallableFunction(database: Database, handler: CallableHandler) {
   const { contract } = handler;
-  const timeoutSeconds = contract.timeoutSeconds ?? DEFAULT_CALLABLE_TIMEOUT_SECONDS;
+  const { timeoutSeconds = DEFAULT_CALLABLE_TIMEOUT_SECONDS, concurrency } = contract;
+  const options = { ...FUNCTION_OPTIONS, timeoutSeconds, ...(concurrency && { concurrency }) };
 
-  return onCall<unknown>({ ...FUNCTION_OPTIONS, timeoutSeconds }, async ({ auth, data }) => {
+  return onCall<unknown>(options, async ({ auth, data }) => {
     const actor = await requireActor(database, auth?.token, contract.minimumRole);
     const request = contract.request.safeParse(data);
     if (!request.success) {

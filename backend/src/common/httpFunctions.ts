@@ -85,7 +85,7 @@ function createHttpFunction<Request extends z.ZodType>(
   const options = {
     ...FUNCTION_OPTIONS,
     timeoutSeconds: contract.timeoutSeconds ?? DEFAULT_TIMEOUT_SECONDS,
-    concurrency: MAX_CONCURRENT_REQUESTS,
+    concurrency: contract.concurrency ?? MAX_CONCURRENT_REQUESTS,
     // The credential is a header that a page must add itself, so any origin is safe.
     cors: true,
   };

@@ -15,6 +15,8 @@ export interface CallableContract<
   response: Response;
   /** Applies to both the function and the client's request. */
   timeoutSeconds?: number;
+  /** Requests per instance. 1 for a function that can need most of an instance's memory. */
+  concurrency?: number;
 }
 
 export function defineCallable<Request extends z.ZodType, Response extends z.ZodType>(

@@ -47,6 +47,7 @@ export type ExportRequest = z.infer<typeof exportRequestSchema>;
 
 export const exportRecordsContract = defineDownload({
   name: 'exportRecords',
+  concurrency: 1,
   minimumRole: 'manager',
   request: exportRequestSchema,
   timeoutSeconds: 300,

@@ -13,7 +13,7 @@ import {
 import { assertAllowed } from '../edits/rejection';
 import { idSchema } from '../records/base';
 import { deleteRecord, setRecord, updateRecord } from '../records/writes';
-import { clampToPresent } from '../time/clockSkew';
+import { clampToPresent, clampToTolerance } from '../time/clockSkew';
 import { instantInputSchema } from '../validation/fields';
 import {
   canCorrectFollowUp,
@@ -48,7 +48,7 @@ const createFollowUp = defineEdit(
     const customer = requireEditableCustomer(context, customerId);
     assertIdUnused(context, 'followUps', recordId);
 
-    const chosenAt = stageChosenAt === null ? null : clampToPresent(stageChosenAt, now);
+    const chosenAt = stageChosenAt === null ? null : clampToTolerance(stageChosenAt, now);
     const occurredAt = clampToPresent(fields.occurredAt, now);
     const write = setRecord('followUps', recordId, {
       ...fields,
@@ -108,7 +108,8 @@ const updateProgress = defineEdit(
     if (stage === followUp.stage) return { writes: [], isDirect: false };
     assertAllowed(canUpdateProgress(context.actor, followUp), 'stageFinal');
 
-    const chosenAt = clampToPresent(stageChosenAt, context.now);
+    // The last update to arrive wins, so it must not sort before the choice that it replaces.
+    const chosenAt = getStageChoiceTime(followUp, clampToTolerance(stageChosenAt, context.now));
     const write = updateRecord('followUps', recordId, {
       stage,
       stageChosenAt: chosenAt,

@@ -100,6 +100,7 @@ export const uploadImportFileContract = defineUpload({
 
 export const inspectImportContract = defineCallable({
   name: 'inspectImport',
+  concurrency: 1,
   minimumRole: 'staff',
   request: sourceSchema,
   response: inspectionSchema,
@@ -107,6 +108,7 @@ export const inspectImportContract = defineCallable({
 
 export const previewImportContract = defineCallable({
   name: 'previewImport',
+  concurrency: 1,
   minimumRole: 'staff',
   request: importRequestSchema,
   response: previewSchema,
@@ -115,6 +117,7 @@ export const previewImportContract = defineCallable({
 
 export const runImportContract = defineCallable({
   name: 'runImport',
+  concurrency: 1,
   minimumRole: 'staff',
   request: importRequestSchema,
   response: reportSchema,

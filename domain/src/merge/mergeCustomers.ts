@@ -50,13 +50,15 @@ export function mergeFields(
     ...pickSchemaFields(customerFieldsSchema, survivor),
     ...Object.fromEntries(takenFields.map((field) => [field, duplicate[field]])),
   };
-  const findUnchosen = (field: 'name' | 'phone') =>
-    [survivor[field], duplicate[field]].find((value) => value && value !== fields[field]) ?? null;
+  const findSecondValue = (main: 'name' | 'phone', other: 'otherName' | 'otherPhone') =>
+    [fields[other], survivor[main], duplicate[main], survivor[other], duplicate[other]].find(
+      (value) => value && value !== fields[main],
+    ) ?? null;
 
   return {
     ...fields,
-    otherName: fields.otherName ?? findUnchosen('name'),
-    otherPhone: fields.otherPhone ?? findUnchosen('phone'),
+    otherName: findSecondValue('name', 'otherName'),
+    otherPhone: findSecondValue('phone', 'otherPhone'),
     noMarketingAt: survivor.noMarketingAt ?? duplicate.noMarketingAt,
     collaboratorIds: [...survivor.viewerIds, ...duplicate.viewerIds],
   };

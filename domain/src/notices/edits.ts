@@ -2,7 +2,6 @@ import * as z from 'zod';
 
 import { defineEdit, requireRecord } from '../edits/definition';
 import { assertAllowed } from '../edits/rejection';
-import { idSchema } from '../records/base';
 import { isLiveRecord } from '../records/collections';
 import { canView } from '../records/query';
 import { updateRecord } from '../records/writes';
@@ -10,10 +9,13 @@ import { NOTICE_GROUPS } from './groups';
 
 export const MAX_NOTICES_PER_EDIT = 100;
 
+/** Longer than other ids, because it contains those of its subject and its recipient. */
+const noticeIdSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,400}$/);
+
 const markNoticesRead = defineEdit(
   z.strictObject({
     kind: z.literal('notice.markRead'),
-    noticeIds: z.array(idSchema).max(MAX_NOTICES_PER_EDIT),
+    noticeIds: z.array(noticeIdSchema).max(MAX_NOTICES_PER_EDIT),
   }),
   ({ noticeIds }, { actor, now, getRecord }) => {
     // A notice that has expired in the meantime needs no mark.

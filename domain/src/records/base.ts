@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 /** Safe as a Firestore path segment, a storage key and a URL segment. */
-export const idSchema = z.string().regex(/^[A-Za-z0-9][A-Za-z0-9_-]{0,255}$/);
+export const idSchema = z.string().regex(/^[A-Za-z0-9][A-Za-z0-9_-]{0,127}$/);
 
 /** Epoch milliseconds; a Firestore timestamp on the server. */
 export const instantSchema = z.number();

@@ -11,3 +11,8 @@ export function isInFuture(instant: number, now: number): boolean {
 export function clampToPresent(instant: number, now: number): number {
   return isInFuture(instant, now) ? now : instant;
 }
+
+/** Unlike `clampToPresent`, this never reverses the order of two instants from one fast clock. */
+export function clampToTolerance(instant: number, now: number): number {
+  return Math.min(instant, now + CLOCK_SKEW_TOLERANCE_MS);
+}

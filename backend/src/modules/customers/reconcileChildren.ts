@@ -13,7 +13,7 @@ import {
 } from '../../common/database';
 import { getRecord, queryRecords, writeRecords } from '../../common/records';
 import { updateSummary } from '../follow-ups/updateSummary';
-import { removeNoticesAbout } from '../notices/removeNotices';
+import { replaceNoticeSubject } from '../notices/removeNotices';
 import { CHILD_COLLECTIONS, moveChildrenToTrash, restoreChildren } from '../trash/trashedChildren';
 
 /** The customer that `customerId` has become after any merges. */
@@ -73,6 +73,7 @@ export async function reconcileChildren(database: Database, customerId: string):
   });
 
   const survivor = await getSurvivor(database, customerId);
-  if (survivor && survivor.id !== customerId) await removeNoticesAbout(database, customerId);
+  if (survivor && survivor.id !== customerId)
+    await replaceNoticeSubject(database, customerId, survivor.id);
   if (survivor && !survivor.deleted) await updateSummary(database, survivor.id);
 }

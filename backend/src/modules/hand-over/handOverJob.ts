@@ -5,10 +5,12 @@ import {
   type HandOverRequest,
 } from '@sampan/domain/hand-over/handOver';
 import { isLiveRecord } from '@sampan/domain/records/collections';
+import { isManager } from '@sampan/domain/staff/policy';
 import { roleSchema } from '@sampan/domain/staff/schema';
 import { MINUTE_MS } from '@sampan/domain/time/durations';
 import * as z from 'zod';
 
+import { findActor } from '../../common/authorization';
 import type { Transaction } from '../../common/database';
 import type { EditScope } from '../../common/module';
 import { getRecord } from '../../common/records';
@@ -90,7 +92,10 @@ async function transferNextCustomers(scope: EditScope, job: HandOverJob): Promis
   return { ...job, countsByRecipientId, completedCount: job.completedCount + customerIds.length };
 }
 
-/** One step: its transfers and its progress commit together. A disabled recipient ends the job early. */
+/**
+ * One step: its transfers and its progress commit together. The job ends early when a recipient is
+ * disabled, or the person who started it is no longer an active manager.
+ */
 export async function continueHandOver(
   transaction: Transaction,
   jobId: string,
@@ -100,7 +105,14 @@ export async function continueHandOver(
   if (!storedJob) throw new RequestRejectedError('notFound');
   if (storedJob.resumeAt === null) return getProgress(storedJob);
 
-  const canContinue = await areAllActive(transaction, storedJob.recipientIds);
+  const actor = await findActor(transaction, {
+    uid: storedJob.actor.id,
+    role: storedJob.actor.role,
+  });
+  const canContinue =
+    actor !== undefined &&
+    isManager(actor) &&
+    (await areAllActive(transaction, storedJob.recipientIds));
   const scope = { transaction, actor: storedJob.actor, now };
   const job = canContinue ? await transferNextCustomers(scope, storedJob) : storedJob;
   const { completedCount, countsByRecipientId } = job;

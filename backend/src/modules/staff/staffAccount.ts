@@ -1,13 +1,14 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
 import { RequestRejectedError } from '@sampan/domain/api/callable';
+import { isLiveRecord } from '@sampan/domain/records/collections';
 import { setRecord } from '@sampan/domain/records/writes';
 import type { NewStaff } from '@sampan/domain/staff/api';
 import type { Auth, UserRecord } from 'firebase-admin/auth';
 
 import type { Transaction } from '../../common/database';
 import type { BackendContext } from '../../common/module';
-import { queryLiveRecords, writeRecords } from '../../common/records';
+import { getRecord, queryLiveRecords, writeRecords } from '../../common/records';
 
 export interface StaffContext extends BackendContext {
   auth: Auth;
@@ -67,6 +68,13 @@ export async function createStaffAccount(
   { auth, database, getCurrentTime }: StaffContext,
   newStaff: NewStaff,
 ): Promise<string> {
+  // An address that was changed in the Firebase console differs from its staff document's.
+  for (const { uid } of (await auth.getUsers([{ email: newStaff.email }])).users) {
+    const holder = await getRecord(database, 'staff', uid);
+    if (isLiveRecord(holder) && holder.email !== newStaff.email)
+      throw new RequestRejectedError('staffExists');
+  }
+
   const staffId = await database.runTransaction((transaction) =>
     reserveStaffDocument(transaction, newStaff, getCurrentTime()),
   );

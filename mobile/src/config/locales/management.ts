@@ -26,7 +26,7 @@ export const handOverMessages = defineMessages({
     interrupted: 'The hand-over was interrupted. Resuming moves nobody twice.',
     resume: 'Resume',
     finished: 'Hand-over complete',
-    endedEarly: 'The hand-over stopped because a recipient was disabled',
+    endedEarly: 'The hand-over stopped because someone involved lost their access',
   },
   'zh-Hant': {
     title: '移交客戶',
@@ -51,7 +51,7 @@ export const handOverMessages = defineMessages({
     interrupted: '移交中斷了。繼續進行不會重複移交任何客戶。',
     resume: '繼續',
     finished: '移交完成',
-    endedEarly: '有接手的同事已被停用，移交因此停止',
+    endedEarly: '有相關同事已失去權限，移交因此停止',
   },
 });
 

@@ -1,4 +1,3 @@
-import { resolveCustomer } from '@sampan/domain/customers/requireEditableCustomer';
 import type { Customer } from '@sampan/domain/customers/schema';
 import { followUpFieldsSchema } from '@sampan/domain/follow-ups/schema';
 import { STAGES } from '@sampan/domain/follow-ups/stages';
@@ -18,7 +17,7 @@ import { useToday } from '../../components/useToday';
 import { useDateFormatter } from '../../config/dateFormat';
 import { useQuickLog, useQuickLogActions, type QuickLog } from '../../store/quickLog';
 import { useRecord } from '../../store/records';
-import { useSyncState } from '../../store/session/hooks';
+import { useResolvedCustomer } from '../../store/useResolvedCustomer';
 import { InsetNote } from '../follow-ups/followUpParts';
 import { getNextActionDate, useSaveQuickLog } from './useSaveQuickLog';
 
@@ -90,10 +89,7 @@ export function QuickLogModal() {
   const { formatDateTime } = useDateFormatter();
   const quickLog = useQuickLog();
   const { setQuickLog } = useQuickLogActions();
-  const customerId = useSyncState(
-    ({ overlay }) => quickLog && resolveCustomer(overlay.getRecord, quickLog.customerId)?.id,
-  );
-  const customer = useRecord('customers', customerId);
+  const customer = useResolvedCustomer(quickLog?.customerId);
 
   // The app can be killed between storing the edit and removing the quick log.
   const isAlreadySaved = useRecord('followUps', quickLog?.recordId) !== undefined;

@@ -6,7 +6,7 @@ import { HeroCard } from '../../components/HeroCard';
 import { Column, Row } from '../../components/Layout';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { useAppNavigation, useRouteParams } from '../../navigation/routeTypes';
-import { useRecord } from '../../store/records';
+import { useResolvedCustomer } from '../../store/useResolvedCustomer';
 import { useActor } from '../../store/session/hooks';
 import { DetailContactButtons } from '../contact/ContactButtons';
 import { MessageButtons } from '../contact/MessageButtons';
@@ -29,9 +29,10 @@ export function CustomerDetailScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const actor = useActor();
-  const { customerId } = useRouteParams<'CustomerDetail'>();
-  const customer = useRecord('customers', customerId);
-  if (!customer) return <MissingRecordView collection="customers" id={customerId} />;
+  const requestedId = useRouteParams<'CustomerDetail'>().customerId;
+  const customer = useResolvedCustomer(requestedId);
+  if (!customer) return <MissingRecordView collection="customers" id={requestedId} />;
+  const customerId = customer.id;
 
   return (
     <ScrollScreen>

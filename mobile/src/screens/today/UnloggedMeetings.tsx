@@ -15,6 +15,8 @@ import { useLocalValue, useSession } from '../../store/session/hooks';
 
 const DISMISSED_KEY = 'dismissedMeetings';
 const MAX_DISMISSED_COUNT = 100;
+/** The most recent ones. Earlier meetings appear as these are logged or dismissed. */
+const MAX_SHOWN_COUNT = 3;
 const entryIdsSchema = z.array(z.string());
 
 export function UnloggedMeetings() {
@@ -40,7 +42,7 @@ export function UnloggedMeetings() {
   return (
     <Section title={t('today.unloggedMeetings')}>
       <DividedCard>
-        {meetings.map(({ entry, customer }) => (
+        {meetings.slice(-MAX_SHOWN_COUNT).map(({ entry, customer }) => (
           <Row key={entry.id} testID="unlogged-meeting" style={cardStyles.dividedItem}>
             <Column fill gap="none">
               <AppText variant="strong" numberOfLines={1}>
