@@ -18,6 +18,8 @@ export const EMPTY_CACHE_SNAPSHOT = {
 
 /** One device's connection to the server, with injectable faults. */
 export class Network {
+  /** Snapshots on their way. Until they arrive, a device can match the server only by chance. */
+  undeliveredSnapshotCount = 0;
   private mode: NetworkMode = 'online';
   private modeAfterLostAcknowledgement: NetworkMode | undefined;
   private readonly events = new EventEmitter().setMaxListeners(0);
@@ -100,11 +102,14 @@ export class Network {
     const executor = new SerialExecutor();
     let isOpen = true;
     let isFirstSnapshot = true;
-    const deliverInOrder = (deliver) =>
+    const deliverInOrder = (deliver) => {
+      this.undeliveredSnapshotCount += 1;
       executor.run(async () => {
         await sleep(this.getLatencyMs(this.random));
+        this.undeliveredSnapshotCount -= 1;
         if (isOpen) deliver();
       });
+    };
 
     const unsubscribe = remote.listen(query, {
       onSnapshot(snapshot) {

@@ -104,6 +104,7 @@ export function assertDeviceIsCurrent(device: Device, serverRecords): void {
   const { connectionStatus, pendingEntries, coverage, isStorageFull } = device.state;
   assertEqual(connectionStatus, 'online', `${id} is not online`);
   assertEqual(pendingEntries.length, 0, `${id} has pending edits`);
+  assertEqual(device.network.undeliveredSnapshotCount, 0, `${id} has undelivered snapshots`);
 
   const manifest = JSON.parse(device.storage.items.get(`user/${id}/replica/manifest`) ?? 'null');
   for (const collection of DISPLAYED_COLLECTIONS) {
