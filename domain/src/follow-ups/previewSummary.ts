@@ -34,7 +34,7 @@ function getDeterminedFields(
 
 /** The customers whose summary the server's trigger has yet to update, with that update applied. */
 export function previewSummaries(
-  customers: Iterable<Customer>,
+  customers: ReadonlyMap<string, Customer>,
   followUps: Iterable<FollowUp>,
   completeAfter: number | null,
 ): Customer[] {
@@ -45,11 +45,14 @@ export function previewSummaries(
     else followUpsByCustomerId.set(followUp.customerId, [followUp]);
   }
 
+  // In a partial window, holding none of a customer's follow-ups determines nothing.
+  const customerIds = (completeAfter === null ? customers : followUpsByCustomerId).keys();
   const updatedCustomers: Customer[] = [];
-  for (const customer of customers) {
-    const group = followUpsByCustomerId.get(customer.id);
-    if (!group && completeAfter !== null) continue;
-    const updated = { ...customer, ...getDeterminedFields(customer, group ?? [], completeAfter) };
+  for (const customerId of customerIds) {
+    const customer = customers.get(customerId);
+    if (!customer) continue;
+    const group = followUpsByCustomerId.get(customerId) ?? [];
+    const updated = { ...customer, ...getDeterminedFields(customer, group, completeAfter) };
     if (!isSameSummary(customer, updated)) updatedCustomers.push(updated);
   }
   return updatedCustomers;

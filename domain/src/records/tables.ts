@@ -20,7 +20,7 @@ export type CoverageByCollection = Record<CollectionName, Coverage>;
 export function applyDerivedFields(tables: Tables, coverage: CoverageByCollection): Tables {
   const { isLoaded, completeAfter } = coverage.followUps;
   const updatedCustomers = previewSummaries(
-    tables.customers.values(),
+    tables.customers,
     tables.followUps.values(),
     isLoaded ? completeAfter : Infinity,
   );

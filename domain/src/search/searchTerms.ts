@@ -20,11 +20,11 @@ export function createSearchMatcher(query: string): (searchKey: string) => boole
     .replace(/^\s*00(?=\d{2,3}\s)/, '+')
     .split(/\s+/)
     .filter(Boolean)
-    .map((word) => ({ word, digits: extractPhoneDigits(word) }));
+    .map((word) => ({ word, digits: extractPhoneDigits(word) ?? word }));
 
   return (searchKey) =>
     terms.every(
       ({ word, digits }) =>
-        searchKey.includes(word) || (digits !== undefined && searchKey.includes(digits)),
+        searchKey.includes(word) || (digits !== word && searchKey.includes(digits)),
     );
 }

@@ -1,6 +1,7 @@
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { tones, typography, type Tone } from '../config/theme';
+import { createStyleMap } from './styleMap';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
@@ -8,5 +9,8 @@ export interface AppTextProps extends TextProps {
 }
 
 export function AppText({ variant = 'body', tone = 'primary', style, ...props }: AppTextProps) {
-  return <Text {...props} style={[typography[variant], { color: tones[tone] }, style]} />;
+  return <Text {...props} style={[variantStyles[variant], toneStyles[tone], style]} />;
 }
+
+const variantStyles = StyleSheet.create(typography);
+const toneStyles = createStyleMap(tones, (color) => ({ color }));

@@ -1,6 +1,7 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { colors, spacing } from '../config/theme';
+import { createStyleMap } from './styleMap';
 
 interface LayoutProps extends ViewProps {
   gap?: keyof typeof spacing | 'none';
@@ -9,7 +10,7 @@ interface LayoutProps extends ViewProps {
 }
 
 export function Column({ gap = 'md', fill, style, ...props }: LayoutProps) {
-  const gapStyle = gap !== 'none' && { gap: spacing[gap] };
+  const gapStyle = gap !== 'none' && gapStyles[gap];
   return <View {...props} style={[gapStyle, fill && layoutStyles.fill, style]} />;
 }
 
@@ -27,6 +28,8 @@ export const layoutStyles = StyleSheet.create({
   shrink: { flexShrink: 1, minWidth: 0 },
   centeredText: { textAlign: 'center' },
 });
+
+const gapStyles = createStyleMap(spacing, (gap) => ({ gap }));
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

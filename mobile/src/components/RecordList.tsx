@@ -11,6 +11,8 @@ interface RecordListProps<Item> extends FlashListProps<Item> {
 
 // FlashList otherwise anchors the first visible row, which hides records inserted above it.
 const NO_SCROLL_ANCHORING = { disabled: true };
+/** FlashList's default on phones. Its browser default draws twice as far beyond the screen. */
+const DRAW_DISTANCE = 250;
 
 export const getRecordId = ({ id }: { id: string }) => id;
 
@@ -30,6 +32,7 @@ export function RecordList<Item>({ scrollResetKey, ...props }: RecordListProps<I
       ref={listRef}
       ItemSeparatorComponent={RowSeparator}
       contentContainerStyle={styles.content}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       {...props}

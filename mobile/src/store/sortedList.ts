@@ -1,31 +1,68 @@
+type Comparator<Item> = (first: Item, second: Item) => number;
+
+/** Each change shifts the list, so beyond this many a full sort is faster. */
+const MAX_INCREMENTAL_CHANGE_COUNT = 100;
+
+function findInsertionIndex<Item>(list: readonly Item[], item: Item, compare: Comparator<Item>) {
+  let [low, high] = [0, list.length];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (compare(list[middle] as Item, item) < 0) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Compares by position and identity, which reads no record. A moved item is in both results. */
+function diffItems<Item>(previousItems: readonly Item[], items: readonly Item[]) {
+  return {
+    removedItems: previousItems.filter((item, index) => item !== items[index]),
+    addedItems: items.filter((item, index) => item !== previousItems[index]),
+  };
+}
+
+interface SortResult<Item> {
+  /** In table order. */
+  items: readonly Item[];
+  sortedItems: readonly Item[];
+}
+
+function sortItems<Item>(
+  items: readonly Item[],
+  compare: Comparator<Item>,
+  previous: SortResult<Item> | undefined,
+): readonly Item[] {
+  const { removedItems, addedItems } = diffItems(previous?.items ?? [], items);
+  const changeCount = removedItems.length + addedItems.length;
+  if (!previous || changeCount > MAX_INCREMENTAL_CHANGE_COUNT) return [...items].sort(compare);
+  if (changeCount === 0) return previous.sortedItems;
+
+  const list = [...previous.sortedItems];
+  for (const item of removedItems) list.splice(list.indexOf(item), 1);
+  for (const item of addedItems) list.splice(findInsertionIndex(list, item, compare), 0, item);
+  return list;
+}
+
 /**
- * Returns a function that lists a table in the order of `compare`, cached per table. It starts from
- * the previous order, so after a small change the merge sort runs in linear time.
+ * Returns a function that lists a table in the order of `compare`, cached per table. After a small
+ * change it moves only the changed records, and after none it returns the same list.
  */
-export function createSortedListSelector<Item extends { id: string }>(
-  compare: (first: Item, second: Item) => number,
-) {
-  const listsByTable = new WeakMap<ReadonlyMap<string, Item>, readonly Item[]>();
+export function createSortedListSelector<Item extends { id: string }>(compare: Comparator<Item>) {
   const compareWithIds = (first: Item, second: Item) =>
     compare(first, second) || compareStrings(second.id, first.id);
-  let previousIds: string[] = [];
+  // Weak, so that the records are released at sign-out.
+  let previousResult: WeakRef<SortResult<Item>> | undefined;
 
-  return (table: ReadonlyMap<string, Item>): readonly Item[] => {
-    const cachedList = listsByTable.get(table);
-    if (cachedList) return cachedList;
-
-    const items = new Set<Item>();
-    for (const id of previousIds) {
-      const item = table.get(id);
-      if (item) items.add(item);
-    }
-    if (items.size < table.size) for (const item of table.values()) items.add(item);
-
-    const list = [...items].sort(compareWithIds);
-    previousIds = list.map(({ id }) => id);
-    listsByTable.set(table, list);
-    return list;
-  };
+  const sortTable = memoizeByIdentity((table: ReadonlyMap<string, Item>) => {
+    const items = [...table.values()];
+    const result = {
+      items,
+      sortedItems: sortItems(items, compareWithIds, previousResult?.deref()),
+    };
+    previousResult = new WeakRef(result);
+    return result;
+  });
+  return (table: ReadonlyMap<string, Item>) => sortTable(table).sortedItems;
 }
 
 /** By code unit. `localeCompare` crosses into native code for every comparison on Hermes. */

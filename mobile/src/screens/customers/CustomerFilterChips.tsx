@@ -1,5 +1,6 @@
 import type { CustomerFilters } from '@sampan/domain/customers/filters';
 import { LEVELS, SOURCES } from '@sampan/domain/customers/schema';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FilterChip } from '../../components/FilterBar';
@@ -11,7 +12,10 @@ interface CustomerFilterChipsProps {
   onChange: (changes: Partial<CustomerFilters>) => void;
 }
 
-export function CustomerFilterChips({ filters, onChange }: CustomerFilterChipsProps) {
+export const CustomerFilterChips = memo(function CustomerFilterChips({
+  filters,
+  onChange,
+}: CustomerFilterChipsProps) {
   const { t } = useTranslation();
   return (
     <>
@@ -36,4 +40,4 @@ export function CustomerFilterChips({ filters, onChange }: CustomerFilterChipsPr
       )}
     </>
   );
-}
+});

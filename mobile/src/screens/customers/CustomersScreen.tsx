@@ -1,16 +1,14 @@
-import type { CustomerFilters, CustomerScope } from '@sampan/domain/customers/filters';
+import type { CustomerFilters } from '@sampan/domain/customers/filters';
 import type { Customer } from '@sampan/domain/customers/schema';
 import { isManager } from '@sampan/domain/staff/policy';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton } from '../../components/Button';
 import { FilterBar } from '../../components/FilterBar';
 import { Column } from '../../components/Layout';
-import { createOptions } from '../../components/options';
 import { getRecordId, RecordList } from '../../components/RecordList';
 import { SearchBar } from '../../components/SearchBar';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { StateView } from '../../components/StateView';
 import { useAppNavigation } from '../../navigation/routeTypes';
 import { useCustomerList, type CustomerSortOrder } from '../../store/customers';
@@ -23,11 +21,10 @@ import { ListEmptyState } from '../shared/recordStates';
 import { TodayBlock } from '../today/TodayBlock';
 import { CustomerFilterChips } from './CustomerFilterChips';
 import { CustomerRow } from './CustomerRow';
+import { ScopeSwitch } from './ScopeSwitch';
 import { SortChip } from './SortChip';
 
 const NO_FILTERS = { source: null, level: null, ownerId: null };
-const STAFF_SCOPES: CustomerScope[] = ['responsible', 'collaborating'];
-const MANAGER_SCOPES: CustomerScope[] = ['all', ...STAFF_SCOPES];
 
 const renderRow = ({ item }: { item: Customer }) => <CustomerRow customer={item} />;
 
@@ -45,8 +42,10 @@ export function CustomersScreen() {
   });
   const customers = useCustomerList(filters, sortOrder, query);
 
-  const updateFilters = (changes: Partial<CustomerFilters>) =>
-    setFilters({ ...filters, ...changes });
+  const updateFilters = useCallback(
+    (changes: Partial<CustomerFilters>) => setFilters((current) => ({ ...current, ...changes })),
+    [],
+  );
   const clearFilters = () => {
     setQuery('');
     updateFilters(NO_FILTERS);
@@ -60,13 +59,7 @@ export function CustomersScreen() {
   const header = (
     <Column gap="xs">
       {isLoaded && !isSearching && !isEmpty && !isSelecting && <TodayBlock />}
-      <SegmentedControl
-        options={createOptions(canManage ? MANAGER_SCOPES : STAFF_SCOPES, (scope) =>
-          t(`customers.scopes.${scope}`),
-        )}
-        value={filters.scope}
-        onChange={(scope) => updateFilters({ scope, ownerId: null })}
-      />
+      <ScopeSwitch scope={filters.scope} onChange={updateFilters} />
       <FilterBar
         resultSummary={
           isLoaded

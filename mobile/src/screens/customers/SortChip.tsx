@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../components/Chip';
@@ -11,7 +11,7 @@ interface SortChipProps {
   onChange: (sortOrder: CustomerSortOrder) => void;
 }
 
-export function SortChip({ value, onChange }: SortChipProps) {
+export const SortChip = memo(function SortChip({ value, onChange }: SortChipProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -35,4 +35,4 @@ export function SortChip({ value, onChange }: SortChipProps) {
       )}
     </>
   );
-}
+});

@@ -1,6 +1,7 @@
 import type { Level } from '@sampan/domain/customers/schema';
 import type { Stage } from '@sampan/domain/follow-ups/stages';
 import type { RecordKey } from '@sampan/domain/records/writes';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
@@ -11,15 +12,15 @@ import { LEVEL_TONES, STAGE_TONES } from '../../config/valueTones';
 import { useHasUnsentEdit } from '../../store/records';
 import { useStaffNameLookup } from '../../store/staff';
 
-export function LevelBadge({ level }: { level: Level }) {
+export const LevelBadge = memo(function LevelBadge({ level }: { level: Level }) {
   const { t } = useTranslation();
   return <Badge label={t('customers.levelBadge', { level })} tone={LEVEL_TONES[level]} />;
-}
+});
 
-export function StageBadge({ stage }: { stage: Stage }) {
+export const StageBadge = memo(function StageBadge({ stage }: { stage: Stage }) {
   const { t } = useTranslation();
   return <Badge label={t(`followUps.stages.${stage}`)} tone={STAGE_TONES[stage]} />;
-}
+});
 
 export function NoMarketingBadge() {
   const { t } = useTranslation();

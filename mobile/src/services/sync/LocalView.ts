@@ -86,10 +86,12 @@ export class LocalView {
 
     const table = new Map<string, StoredRecord>();
     for (const record of this.replica.collections[collection].records.values()) {
-      if (!previews.has(record.id) && isVisible(record)) table.set(record.id, record);
+      if (isVisible(record)) table.set(record.id, record);
     }
+    // A preview takes its record's position, which keeps the difference between two tables small.
     for (const record of previews.values()) {
       if (isVisible(record)) table.set(record.id, record);
+      else table.delete(record.id);
     }
     return table;
   }
