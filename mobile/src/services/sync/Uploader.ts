@@ -1,6 +1,7 @@
 import type { Edit, EditResult } from '@sampan/domain/edits/edit';
 
 import type { EditQueue, QueueEntry } from './EditQueue';
+import { RemoteUnavailableError } from './errors';
 import type { ErrorReporter } from './ports';
 import { AutoResetEvent, getBackoffDelay } from './timing';
 
@@ -68,7 +69,10 @@ export class Uploader {
     // The next connection sends the edit again, and its receipt makes that harmless.
     if (signal.aborted) return;
 
-    if (result.status === 'disabled') throw new Error('The server reports the account as disabled');
+    if (result.status === 'disabled') {
+      // The account check that follows ends the session, unless the account was enabled again.
+      throw new RemoteUnavailableError('The server reports the account as disabled');
+    }
     if (result.status === 'rejected') {
       const entries = await queue.markNotSaved(edit.id, result.reason);
       if (entries.length > 0) onEditsRejected(entries);
