@@ -130,6 +130,6 @@ export function InstantField(props: InstantFieldProps) {
 }
 
 const styles = StyleSheet.create({
-  strip: { gap: 6, paddingBottom: 2 },
+  strip: { gap: 6, paddingBottom: 4 },
   tile: { minWidth: 52 },
 });

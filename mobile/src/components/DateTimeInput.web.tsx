@@ -38,7 +38,7 @@ const inputStyle: CSSProperties = {
   padding: `0 ${spacing.md}px`,
   border: `1px solid ${colors.inputBorder}`,
   borderRadius: radii.control,
-  font: '16px system-ui, Roboto, sans-serif',
+  font: '16px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Arial, sans-serif',
   color: tones.primary,
   colorScheme: 'dark',
   background: colors.inset,

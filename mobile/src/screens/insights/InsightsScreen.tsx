@@ -86,7 +86,7 @@ export function InsightsScreen() {
           onChange={setUnit}
         />
         <PeriodStepper
-          title={`${formatDate(period.from, 'dayAndMonth')} – ${formatDate(period.to)}`}
+          title={`${formatDate(period.from)} – ${formatDate(period.to)}`}
           previousLabel={t('insights.previousPeriod')}
           nextLabel={t('insights.nextPeriod')}
           onStep={(direction) =>
