@@ -55,7 +55,13 @@ runWithServices(async () => {
   const dataDirectory = isEmpty ? undefined : resolveProjectPath('dev/.data');
 
   await assertPortsFree(host, [ports.app]);
-  const emulators = await startEmulators({ host, ports, dataDirectory, onLine: printEmulatorLine });
+  const emulators = await startEmulators({
+    host,
+    ports,
+    dataDirectory,
+    watchesSource: true,
+    onLine: printEmulatorLine,
+  });
 
   const admin = connectEmulatorAdmin(ports);
   // The marker is written last, so that an interrupted first run is seeded again.

@@ -90,7 +90,9 @@ export function generateFollowUps(
       outcome: isReached ? 'reached' : 'noAnswer',
       stage,
       stageChosenAt: stage === previousStage ? null : occurredAt,
-      note: isReached ? pickItem(words.NOTES_BY_STAGE[stage]) : '',
+      note: isReached
+        ? pickItem(isFinalStage(previousStage) ? words.COURTESY_NOTES : words.NOTES_BY_STAGE[stage])
+        : '',
       occurredAt,
       nextActionAt: hasNextAction ? toNextActionInstant(toCalendarDate(nextActionDay)) : null,
     });

@@ -52,6 +52,13 @@ export const NOTES_BY_STAGE: Record<Stage, string[]> = {
   lost: ['決定暫緩擴充，明年再聯絡。', 'Chose their auditor’s package on price.'],
 };
 
+export const COURTESY_NOTES = [
+  '致電問候，暫時沒有新需要。',
+  'Sent our note on this year’s filing deadlines.',
+  '已邀請出席下月的大灣區講座。',
+  'Caught up over coffee. May introduce a supplier.',
+];
+
 export const NOTES_BY_SERVICE_TYPE: Record<ServiceType, string[]> = {
   'gba-startup': ['前海外資企業註冊及銀行開戶', 'Nansha subsidy application'],
   'company-secretarial': ['周年申報表 NAR1', 'Business registration renewal'],

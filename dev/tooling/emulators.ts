@@ -23,6 +23,8 @@ interface EmulatorOptions {
   ports: Ports;
   /** Keeps the data between runs. */
   dataDirectory?: string;
+  /** Reloads the rules and functions when their source changes. */
+  watchesSource?: boolean;
   onLine: (line: string) => void;
 }
 
@@ -44,8 +46,11 @@ export function hasSavedData(dataDirectory: string): boolean {
   return existsSync(path.join(getExportDirectory(dataDirectory), 'firebase-export-metadata.json'));
 }
 
-/** Writes a Firebase project for these ports, and keeps its rules and functions up to date. */
-async function prepareProject(directory: string, { host, ports }: EmulatorOptions): Promise<void> {
+/** Writes a Firebase project for these ports, with the rules and the bundled dev backend. */
+async function prepareProject(
+  directory: string,
+  { host, ports, watchesSource }: EmulatorOptions,
+): Promise<void> {
   mkdirSync(path.join(directory, 'functions'), { recursive: true });
   const writeJson = (file: string, value: object) =>
     writeFileSync(path.join(directory, file), JSON.stringify(value));
@@ -73,14 +78,14 @@ async function prepareProject(directory: string, { host, ports }: EmulatorOption
   const rulesFile = resolveProjectPath('backend/firestore.rules');
   const copyRules = () => copyFileSync(rulesFile, path.join(directory, 'firestore.rules'));
   copyRules();
-  watchFile(rulesFile, { interval: 500 }, copyRules);
+  if (watchesSource) watchFile(rulesFile, { interval: 500 }, copyRules);
 
   const entryPoint = resolveProjectPath('dev/backend/index.ts');
   const bundler = await createBundler(
     getBundleOptions(entryPoint, path.join(directory, 'functions/index.js')),
   );
   await bundler.rebuild();
-  await bundler.watch();
+  await (watchesSource ? bundler.watch() : bundler.dispose());
 }
 
 export async function startEmulators(options: EmulatorOptions): Promise<Service> {

@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
-import { readdirSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
@@ -37,9 +38,12 @@ beforeAll(async () => {
   for (const directory of ['mobile/dist', 'backend/dist']) {
     rmSync(resolveProjectPath(directory), { recursive: true, force: true });
   }
+  // The build clears Metro's cache in TMPDIR, which the browser tests are using at the same time.
+  const cacheDirectory = mkdtempSync(path.join(tmpdir(), 'sampan-build-'));
   // Vitest sets NODE_ENV to "test", which would change what Babel emits.
-  const env = { ...process.env, ...BUILD_SETTINGS, NODE_ENV: undefined };
+  const env = { ...process.env, ...BUILD_SETTINGS, NODE_ENV: undefined, TMPDIR: cacheDirectory };
   await promisify(execFile)('npm', ['run', 'build'], { env });
+  rmSync(cacheDirectory, { recursive: true });
 });
 
 describe.each(['ios', 'android', 'web'])('the %s bundle', (platform) => {

@@ -20,6 +20,7 @@ runWithServices(async () => {
   const emulators = await startEmulators({
     host: LOOPBACK_HOST,
     ports: TEST_PORTS,
+    watchesSource: !command,
     onLine: (line) => appendFileSync(logFile, `${line}\n`),
   });
   console.error(`The test emulators are ready. Their output goes to ${logFile}`);
