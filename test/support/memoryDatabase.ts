@@ -132,5 +132,3 @@ export function createMemoryDatabase(getCurrentTime: () => number = () => Date.n
     },
   };
 }
-
-export type MemoryDatabase = ReturnType<typeof createMemoryDatabase>;

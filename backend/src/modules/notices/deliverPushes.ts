@@ -65,17 +65,15 @@ async function deliverPush(
   );
   if (!push) return;
 
-  let timer: NodeJS.Timeout | undefined;
+  const timeout = AbortSignal.timeout(SEND_TIMEOUT_MS);
   try {
     await new Promise((resolve, reject) => {
-      timer = setTimeout(() => reject(new Error('PushGateway.send timed out')), SEND_TIMEOUT_MS);
+      timeout.addEventListener('abort', () => reject(new Error('PushGateway.send timed out')));
       gateway.send([push.recipientId], push.title, push.body).then(resolve, reject);
     });
   } catch (error) {
     warn(`The push gateway did not accept notice ${noticeId}; it will be retried.`, String(error));
     return;
-  } finally {
-    clearTimeout(timer);
   }
   await database.runTransaction(async (transaction) => setPushDueTime(transaction, noticeId, null));
 }

@@ -14,7 +14,6 @@ export const todayMessages = defineMessages({
     unloggedMeetings: 'How did it go?',
     logMeeting: 'Log meeting',
     dueServices: 'Services due',
-    postpone: 'Postpone',
     postponeName: 'Postpone {{name}}',
     quickLog: {
       spoke: 'Spoke',
@@ -38,7 +37,6 @@ export const todayMessages = defineMessages({
     unloggedMeetings: '會面順利嗎？',
     logMeeting: '記錄會面',
     dueServices: '到期的服務',
-    postpone: '改期',
     postponeName: '改期：{{name}}',
     quickLog: {
       spoke: '已傾談',
