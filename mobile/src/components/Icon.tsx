@@ -2,6 +2,7 @@
 import 'expo-font';
 
 import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons';
+import { memo } from 'react';
 
 import { tones, type Tone } from '../config/theme';
 
@@ -14,6 +15,6 @@ interface IconProps {
 }
 
 /** Decorative: the control that contains it carries the label. */
-export function Icon({ name, tone = 'secondary', size = 20 }: IconProps) {
+export const Icon = memo(function Icon({ name, tone = 'secondary', size = 20 }: IconProps) {
   return <Ionicons aria-hidden name={name} size={size} color={tones[tone]} />;
-}
+});
