@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { beforeAll, describe, expect, test } from 'vitest';
+import { aroundAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { connectClient } from '../support/client';
 import {
@@ -11,7 +11,7 @@ import {
   buildServiceCreation,
   buildUpdate,
 } from '../support/editPayloads';
-import { admin, amy, ben, carmen, manager, resetServer } from '../support/server';
+import { admin, amy, ben, carmen, manager, resetServer, server } from '../support/server';
 import { commitWithReceipt, createScenario } from './support';
 
 /** How the actor relates to the records. A former author owns the children but not the customer. */
@@ -62,6 +62,8 @@ const PERMISSIONS = [
   ['change their own language',    'DDDD', 'DDDD', () => ({ kind: 'profile.update', changes: { locale: 'zh-Hant' } })],
 ];
 
+// Hundreds of follow-ups are written here, and the emulator would run a trigger for each.
+aroundAll(server.runWithoutTriggers);
 beforeAll(() => resetServer());
 
 describe.each([amy, manager, admin])('$role', (account) => {
