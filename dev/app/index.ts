@@ -2,16 +2,16 @@ import { createApp } from '@sampan/mobile/App';
 import { createAppServices } from '@sampan/mobile/src/services/appServices';
 import { registerRootComponent } from 'expo';
 
-import { findBiometricStandIn } from './biometricStandIn';
+import { findBiometricStub } from './biometricStub';
 import { connectEmulators, EMULATOR_SETTINGS } from './connectEmulators';
-import { createPushStandIn } from './pushStandIn';
+import { createPushStub } from './pushStub';
 import { getServerAddress } from './serverAddress';
 
 const { host, ports } = getServerAddress();
 const services = createAppServices(EMULATOR_SETTINGS);
 connectEmulators(services.firebase, host, ports);
 
-const biometrics = findBiometricStandIn() ?? services.biometrics;
-const getPushToken = createPushStandIn(services, host, ports);
+const biometrics = findBiometricStub() ?? services.biometrics;
+const getPushToken = createPushStub(services, host, ports);
 
 registerRootComponent(createApp({ ...services, biometrics, getPushToken }));

@@ -10,7 +10,7 @@ function ignoreNotFound(error: NodeJS.ErrnoException): undefined {
   throw error;
 }
 
-/** Stands in for the project's bucket. */
+/** Replaces the project's bucket. */
 export function createDiskFileStore(directory: string): FileStore {
   const getPath = (fileId: string) => path.join(directory, requireValidFileId(fileId));
 

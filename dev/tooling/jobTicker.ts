@@ -4,7 +4,7 @@ import type { EmulatorAdmin } from './emulatorAdmin';
 
 const TICK_INTERVAL_MS = 15 * SECOND_MS;
 
-/** Stands in for Cloud Scheduler. As there, a slow run can overlap the next. */
+/** Replaces Cloud Scheduler. As there, a slow run can overlap the next. */
 export function startJobTicker(admin: EmulatorAdmin): void {
   setInterval(() => {
     admin

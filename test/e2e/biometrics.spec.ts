@@ -20,7 +20,7 @@ const NEW_PASSWORD = 'victoria-peak-2';
 const getSwitch = (page) => page.getByRole('switch', { name: 'Enable biometric sign-in' });
 const getBiometricButton = (page) => getButton(page, 'Sign in with biometrics');
 
-/** Signs Amy in on a device whose biometric prompt, the dev entry's stand-in, always succeeds. */
+/** Signs Amy in on a device whose biometric prompt, the dev entry's stub, always succeeds. */
 async function openWithBiometrics(openApp) {
   await server.insertRecords({
     customers: [buildCustomer({ id: 'chan', name: '陳大文', ownerId: amy.id })],

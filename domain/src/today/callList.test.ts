@@ -7,13 +7,13 @@ import { DEFAULT_COLD_AFTER_DAYS } from './firmSettings';
 import { getNextWorkingDay, suggestNextActionDate } from './nextActionDates';
 
 const TODAY = '2027-03-15';
-const atNoon = (date) => toInstant(date, '12:00');
+const getNoon = (date) => toInstant(date, '12:00');
 const createCustomer = (fields) =>
   buildCustomer({
     id: 'chan',
     name: 'Chan',
     ownerId: 'amy',
-    createdAt: atNoon('2026-01-01'),
+    createdAt: getNoon('2026-01-01'),
     ...fields,
   });
 const getReason = (fields, today = TODAY) =>
@@ -21,10 +21,10 @@ const getReason = (fields, today = TODAY) =>
 
 test('calls are ordered by urgency, then level, then longest wait', () => {
   const expectedOrder = [
-    { id: 'overdue-a', level: 'A', nextActionAt: atNoon('2027-03-14') },
-    { id: 'overdue-c-longer', level: 'C', nextActionAt: atNoon('2027-03-01') },
-    { id: 'overdue-c', level: 'C', nextActionAt: atNoon('2027-03-10') },
-    { id: 'due-a', level: 'A', nextActionAt: atNoon(TODAY) },
+    { id: 'overdue-a', level: 'A', nextActionAt: getNoon('2027-03-14') },
+    { id: 'overdue-c-longer', level: 'C', nextActionAt: getNoon('2027-03-01') },
+    { id: 'overdue-c', level: 'C', nextActionAt: getNoon('2027-03-10') },
+    { id: 'due-a', level: 'A', nextActionAt: getNoon(TODAY) },
     { id: 'cold-a', level: 'A' },
   ].map(createCustomer);
 
@@ -38,7 +38,7 @@ test.each([
   ['2027-03-15T16:00:00Z', 'overdue'],
   ['2027-03-14T15:59:59Z', undefined],
 ])('at %s an action on 15 March is %s', (now, expected) => {
-  expect(getReason({ nextActionAt: atNoon(TODAY) }, toCalendarDate(Date.parse(now)))).toBe(
+  expect(getReason({ nextActionAt: getNoon(TODAY) }, toCalendarDate(Date.parse(now)))).toBe(
     expected,
   );
 });
@@ -55,17 +55,17 @@ describe('going cold', () => {
   });
 
   test.each([
-    ['a new customer', { createdAt: atNoon('2027-03-14') }],
+    ['a new customer', { createdAt: getNoon('2027-03-14') }],
     ['a closed deal', { stage: 'won' }],
     ['a customer who opted out', { noMarketingAt: 1 }],
-    ['a customer with a later next action', { nextActionAt: atNoon('2027-06-01') }],
-    ['a customer contacted just before an import', { importedContactAt: atNoon('2027-03-10') }],
+    ['a customer with a later next action', { nextActionAt: getNoon('2027-06-01') }],
+    ['a customer contacted just before an import', { importedContactAt: getNoon('2027-03-10') }],
   ])('does not apply to %s', (_description, fields) => {
     expect(getReason(fields)).toBeUndefined();
   });
 
   test('counts from a backdated contact, even one before the creation', () => {
-    expect(getReason({ createdAt: atNoon(TODAY), lastReachedAt: atNoon('2027-01-01') })).toBe(
+    expect(getReason({ createdAt: getNoon(TODAY), lastReachedAt: getNoon('2027-01-01') })).toBe(
       'goingCold',
     );
   });

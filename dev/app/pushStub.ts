@@ -50,8 +50,8 @@ function listenForPushes({ firebase }: AppServices, host: string, ports: Ports):
   });
 }
 
-/** Stands in for the push service: it issues a token, and shows what the local gateway sends. */
-export function createPushStandIn(
+/** Replaces the push service: it issues a token, and shows what the local gateway sends. */
+export function createPushStub(
   services: AppServices,
   host: string,
   ports: Ports,
