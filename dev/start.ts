@@ -16,7 +16,7 @@ import { runWithServices, startService } from './tooling/processes';
 
 const SEED_MARKER_PATH = 'devState/seeded';
 const ROUTINE_LOG_LINE =
-  /Beginning execution of|Finished "|verification passed|^\W*$|[│┌├└]|Emulator Hub|reserved ports|Issues\? Report|To reset the password/;
+  /Beginning execution of|Finished "|verification passed|^\W*$|[│┌├└]|Emulator Hub|reserved ports|Issues\? Report|To reset the password|functions\[|Cloud Functions triggers|Serving at port|Loaded functions definitions/;
 
 function printEmulatorLine(line: string): void {
   if (!ROUTINE_LOG_LINE.test(line)) console.log(line);

@@ -2,7 +2,6 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../config/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Chip, chipRowStyle } from './Chip';
@@ -23,7 +22,7 @@ export function FilterBar({ resultSummary, onClear, actions, children }: FilterB
   return (
     <View>
       <View style={chipRowStyle}>{children}</View>
-      <Row gap="none" style={!onClear && !actions && styles.summary}>
+      <Row gap="none" style={styles.summary}>
         <AppText aria-live="polite" variant="caption" tone="muted" style={layoutStyles.fill}>
           {resultSummary}
         </AppText>
@@ -81,5 +80,5 @@ export function FilterChip<Value>({ label, options, value, onChange }: FilterChi
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingBottom: spacing.sm },
+  summary: { minHeight: 30 },
 });
