@@ -9,6 +9,7 @@ function describeError(error: unknown): string {
 export function runCommand(main: () => Promise<void>): void {
   main().catch((error: unknown) => {
     console.error(describeError(error));
-    process.exit(1);
+    // Not process.exit: Firestore is still sending the rollback that releases a transaction's locks.
+    process.exitCode = 1;
   });
 }

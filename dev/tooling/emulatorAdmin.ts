@@ -14,7 +14,8 @@ import { buildStaff } from '../sample/recordBuilders';
 import { OFFLINE_ENVIRONMENT } from './processes';
 
 const WRITE_BATCH_SIZE = 500;
-const MAX_ATTEMPT_COUNT = 20;
+/** At 2 s each, these outlast the 60 s for which an abandoned transaction keeps its locks. */
+const MAX_ATTEMPT_COUNT = 40;
 
 async function sendRequest(method: string, url: string, attemptCount = 1): Promise<Response> {
   const response = await fetch(url, { method });
