@@ -38,7 +38,7 @@ beforeAll(async () => {
   for (const directory of ['mobile/dist', 'backend/dist']) {
     rmSync(resolveProjectPath(directory), { recursive: true, force: true });
   }
-  // The build clears Metro's cache in TMPDIR, which the browser tests are using at the same time.
+  // The build clears Metro's cache in TMPDIR, which a dev server or the browser tests may be using.
   const cacheDirectory = mkdtempSync(path.join(tmpdir(), 'sampan-build-'));
   // Vitest sets NODE_ENV to "test", which would change what Babel emits.
   const env = { ...process.env, ...BUILD_SETTINGS, NODE_ENV: undefined, TMPDIR: cacheDirectory };
