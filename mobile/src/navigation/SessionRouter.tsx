@@ -23,7 +23,7 @@ export function SessionRouter() {
   if (passwordLinkCode !== null) {
     const closeLink = () => {
       setPasswordLinkCode(null);
-      if (state.status === 'openInAnotherTab') restart();
+      void controller.takeOverFromOtherTab();
     };
     return <SetPasswordScreen code={passwordLinkCode} onClose={closeLink} />;
   }

@@ -69,6 +69,12 @@ export class SessionController {
     });
   }
 
+  /** Waits for a pending start, whose result tells whether another tab holds the lock. */
+  async takeOverFromOtherTab(): Promise<void> {
+    const { status } = await this.executor.run(() => Promise.resolve(this.store.getState()));
+    if (status === 'openInAnotherTab') await this.start({ takeOver: true });
+  }
+
   stop(): Promise<void> {
     return this.runTransition(() => this.closeSession({ status: 'starting' }));
   }
