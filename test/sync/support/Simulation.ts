@@ -12,6 +12,8 @@ import { Network } from './Network';
 import type { TestServer } from './TestServer';
 import { sleep, waitUntil } from './time';
 
+const STREAM_STALL_TIMEOUT_MS = 20_000;
+
 export interface SimulationOptions {
   seed?: number;
   /** Changes how the server behaves towards every device. */
@@ -94,7 +96,13 @@ export class Simulation {
       device.process.remainingWriteCount = Infinity;
       device.engine.syncNow();
     }
+    const stallTime = Date.now() + STREAM_STALL_TIMEOUT_MS;
+    let hasRestartedStreams = false;
     await waitUntil(async () => {
+      if (!hasRestartedStreams && Date.now() > stallTime) {
+        hasRestartedStreams = true;
+        await this.server.restartStreams?.();
+      }
       for (const device of this.devices) {
         if (device.process.isKilled) await device.restart();
       }

@@ -18,5 +18,7 @@ export interface TestServer {
   deliverTriggers(): Promise<void>;
   /** The delay to add to one message between a device and this server. */
   getLatencyMs(random: Random): number;
+  /** Reopens the clients' listener streams. Only the emulators have any. */
+  restartStreams?(): Promise<void>;
   close(): Promise<void> | void;
 }

@@ -1,4 +1,5 @@
 import { deleteApp } from 'firebase/app';
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
 
 import { connectClient } from '../../support/client';
 import { admin, resetServer, server } from '../../support/server';
@@ -23,6 +24,16 @@ export async function startEmulatorServer(): Promise<TestServer> {
     setRoleClaim: (staffId, role) => server.auth.setCustomUserClaims(staffId, { role }),
     deliverTriggers: () => Promise.resolve(),
     getLatencyMs: () => 0,
+    // The Firestore emulator sometimes sends a gRPC frame with a wrong length. The SDK then backs off
+    // for up to 90 seconds, or waits for bytes that never come.
+    async restartStreams() {
+      await Promise.all(
+        clients.flatMap(({ firebase: { streamingFirestore } }) => [
+          disableNetwork(streamingFirestore),
+          enableNetwork(streamingFirestore),
+        ]),
+      );
+    },
     async close() {
       await Promise.all(clients.map(({ firebase }) => deleteApp(firebase.auth.app)));
     },
