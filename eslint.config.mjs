@@ -145,5 +145,7 @@ export default defineConfig(
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  // Expo's preset matches no .mts file.
+  { files: ['*.config.mts'] },
   IMPORT_BOUNDARIES,
 );
