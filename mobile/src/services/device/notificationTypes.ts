@@ -18,6 +18,8 @@ export interface DeviceNotifications {
   requestPermission(channelName: string): Promise<NotificationPermission>;
   /** Undefined in a browser, where a page cannot open its own settings. */
   openSettings?: () => Promise<void>;
+  /** Android 12 and later only. A reminder can ring late until the person allows exact alarms. */
+  openExactAlarmSettings?: () => Promise<void>;
   /** Resolves to null when the device cannot receive pushes. */
   getPushToken(): Promise<string | null>;
   invalidatePushToken(): Promise<void>;

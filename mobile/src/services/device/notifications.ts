@@ -1,3 +1,5 @@
+import Constants from 'expo-constants';
+import { startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import * as z from 'zod';
@@ -10,6 +12,8 @@ import type {
 } from './notificationTypes';
 
 const CHANNEL_ID = 'default';
+/** Android 12, from which an exact alarm needs a permission. */
+const EXACT_ALARM_API_LEVEL = 31;
 
 const targetSchema = z.discriminatedUnion('screen', [
   z.object({ screen: z.literal('today') }),
@@ -17,6 +21,11 @@ const targetSchema = z.discriminatedUnion('screen', [
 ]);
 
 const executor = new SerialExecutor();
+/**
+ * What this process has scheduled, by id. A force stop or the loss of the exact-alarm permission
+ * ends the process and cancels Android's alarms, yet expo-notifications still lists their requests.
+ */
+const scheduledNotifications = new Map<string, LocalNotification>();
 
 // Without a handler, nothing is shown while the app is in the foreground.
 Notifications.setNotificationHandler({
@@ -45,28 +54,50 @@ async function createChannel(name: string): Promise<void> {
   });
 }
 
+/** Replaces the request with the same id. */
+async function scheduleNotification(notification: LocalNotification): Promise<void> {
+  const { id, fireAt, title, body, target } = notification;
+  if (fireAt <= Date.now()) return;
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, data: target, sound: true },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date: fireAt,
+      channelId: CHANNEL_ID,
+    },
+  });
+  scheduledNotifications.set(id, notification);
+}
+
 async function replaceScheduled(notifications: readonly LocalNotification[], channelName: string) {
   await createChannel(channelName);
-  const scheduledRequests = await Notifications.getAllScheduledNotificationsAsync();
-  for (const { identifier } of scheduledRequests) {
-    if (notifications.some(({ id }) => id === identifier)) continue;
-    await Notifications.cancelScheduledNotificationAsync(identifier);
+  const requests = await Notifications.getAllScheduledNotificationsAsync();
+  const listedIds = requests.map(({ identifier }) => identifier);
+  for (const listedId of listedIds) {
+    if (notifications.some(({ id }) => id === listedId)) continue;
+    scheduledNotifications.delete(listedId);
+    await Notifications.cancelScheduledNotificationAsync(listedId);
   }
 
-  for (const { id, fireAt, title, body, target } of notifications) {
-    const content = scheduledRequests.find(({ identifier }) => identifier === id)?.content;
-    if (fireAt <= Date.now() || (content?.title === title && content.body === body)) continue;
-    // A request replaces the earlier one with the same identifier.
-    await Notifications.scheduleNotificationAsync({
-      identifier: id,
-      content: { title, body, data: target, sound: true },
-      trigger: {
-        type: Notifications.SchedulableTriggerInputTypes.DATE,
-        date: fireAt,
-        channelId: CHANNEL_ID,
-      },
-    });
+  for (const notification of notifications) {
+    const { id, title, body } = notification;
+    const previous = scheduledNotifications.get(id);
+    const isCurrent = listedIds.includes(id) && previous?.title === title && previous.body === body;
+    if (!isCurrent) await scheduleNotification(notification);
   }
+}
+
+/** An alarm that was set without the permission stays inexact, so each is set again on return. */
+async function openExactAlarmSettings(): Promise<void> {
+  await startActivityAsync('android.settings.REQUEST_SCHEDULE_EXACT_ALARM', {
+    data: `package:${Constants.expoConfig?.android?.package}`,
+  });
+  await executor.run(async () => {
+    for (const notification of scheduledNotifications.values()) {
+      await scheduleNotification(notification);
+    }
+  });
 }
 
 export const deviceNotifications: DeviceNotifications = {
@@ -79,6 +110,11 @@ export const deviceNotifications: DeviceNotifications = {
   },
 
   openSettings: () => Linking.openSettings(),
+
+  openExactAlarmSettings:
+    Platform.OS === 'android' && Platform.Version >= EXACT_ALARM_API_LEVEL
+      ? openExactAlarmSettings
+      : undefined,
 
   async getPushToken() {
     try {
@@ -97,6 +133,7 @@ export const deviceNotifications: DeviceNotifications = {
 
   removeAll: () =>
     executor.run(async () => {
+      scheduledNotifications.clear();
       await Notifications.cancelAllScheduledNotificationsAsync();
       await Notifications.dismissAllNotificationsAsync();
     }),
