@@ -19,10 +19,13 @@ export interface UploadContract<
 }
 
 /** An HTTP function that answers a GET with a file. */
-export type DownloadContract<Request extends z.ZodType = z.ZodType> = Omit<
+export interface DownloadContract<Request extends z.ZodType = z.ZodType> extends Omit<
   CallableContract<Request>,
   'response'
->;
+> {
+  /** The file is built for each request, so its first byte can take all of `timeoutSeconds`. */
+  isGenerated?: boolean;
+}
 
 export function defineUpload<Request extends z.ZodType, Response extends z.ZodType>(
   contract: UploadContract<Request, Response>,

@@ -51,6 +51,7 @@ export const exportRecordsContract = defineDownload({
   minimumRole: 'manager',
   request: exportRequestSchema,
   timeoutSeconds: 300,
+  isGenerated: true,
 });
 
 export function describeExportFile({ list, format, locale }: ExportRequest, now: number) {

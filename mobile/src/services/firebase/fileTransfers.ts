@@ -10,7 +10,7 @@ import {
 import { SECOND_MS } from '@sampan/domain/time/durations';
 import type * as z from 'zod';
 
-import { receiveFile, sendFile } from '../device/files/transport';
+import { receiveFile, receiveGeneratedFile, sendFile } from '../device/files/transport';
 import type {
   PickedFile,
   SavedFile,
@@ -57,7 +57,8 @@ async function runTransfer<Request extends z.ZodType>(
   const controller = new AbortController();
   const abort = () => controller.abort();
   signal.addEventListener('abort', abort);
-  let timer = setTimeout(abort, IDLE_TIMEOUT_MS);
+  const generationSeconds = contract.isGenerated ? (contract.timeoutSeconds ?? 0) : 0;
+  let timer = setTimeout(abort, IDLE_TIMEOUT_MS + generationSeconds * SECOND_MS);
 
   // A cancelled Android download can leave its promise pending, and a token refresh has no signal.
   const aborted = new Promise<never>((_resolve, reject) => {
@@ -114,8 +115,10 @@ export async function downloadFile<Request extends z.ZodType>(
   savedFile: SavedFile,
   options: TransferOptions,
 ): Promise<SavedFile> {
+  const receive = contract.isGenerated ? receiveGeneratedFile : receiveFile;
+  const destination = { ...savedFile, isTemporary: contract.isGenerated };
   await runTransfer(client, contract, request, options, (transfer) =>
-    receiveFile(transfer, savedFile),
+    receive(transfer, destination),
   );
-  return savedFile;
+  return destination;
 }

@@ -9,8 +9,7 @@ import type { SavedFile, TextFile } from './types';
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
-const getDownloadDirectory = (...segments: string[]) =>
-  new Directory(Paths.document, 'downloads', ...segments);
+const getDownloadDirectory = () => new Directory(Paths.document, 'downloads');
 const getTemporaryDirectory = () => new Directory(Paths.cache, 'transfers');
 /** Where expo-document-picker copies each picked file. */
 const getPickerDirectory = () => new Directory(Paths.cache, 'DocumentPicker');
@@ -19,8 +18,12 @@ function deleteDirectory(directory: Directory): void {
   if (directory.exists) directory.delete();
 }
 
-function findFile({ key, version }: SavedFile): File | undefined {
-  const directory = getDownloadDirectory(key, version);
+function getKeyDirectory({ key, isTemporary }: SavedFile): Directory {
+  return new Directory(isTemporary ? getTemporaryDirectory() : getDownloadDirectory(), key);
+}
+
+function findFile(savedFile: SavedFile): File | undefined {
+  const directory = new Directory(getKeyDirectory(savedFile), savedFile.version);
   return directory.exists ? directory.list().find((entry) => entry instanceof File) : undefined;
 }
 
@@ -44,8 +47,8 @@ export function createTemporaryPath(name: string): File {
 }
 
 export async function storeSavedFile(savedFile: SavedFile, source: File): Promise<void> {
-  deleteDirectory(getDownloadDirectory(savedFile.key));
-  const directory = getDownloadDirectory(savedFile.key, savedFile.version);
+  deleteDirectory(getKeyDirectory(savedFile));
+  const directory = new Directory(getKeyDirectory(savedFile), savedFile.version);
   directory.create({ intermediates: true });
   await source.move(new File(directory, toSafeFileName(savedFile.name)));
 }

@@ -61,3 +61,35 @@ export async function receiveFile(
   temporaryDirectory.delete();
   return { status: 200, body: '' };
 }
+
+/** Uses `fetch`, because a native download task gives up after 60 seconds without a byte. */
+export async function receiveGeneratedFile(
+  { url, headers, signal, onProgress }: TransferRequest,
+  savedFile: SavedFile,
+): Promise<TransferResponse> {
+  const response = await fetch(url, { headers, signal }).catch(throwUnavailable);
+  if (!response.ok || !response.body) {
+    return { status: response.status, body: await response.text() };
+  }
+  const totalBytes = Number(response.headers.get('Content-Length'));
+  if (Paths.availableDiskSpace < totalBytes) {
+    throw new StorageFullError('The download does not fit');
+  }
+
+  const reader = response.body.getReader();
+  const file = createTemporaryPath(savedFile.name);
+  const temporaryDirectory = file.parentDirectory;
+  try {
+    file.create();
+    for (;;) {
+      const chunk = await reader.read().catch(throwUnavailable);
+      if (chunk.done) break;
+      file.write(chunk.value, { append: true });
+      onProgress(file.size, totalBytes);
+    }
+    await storeSavedFile(savedFile, file);
+  } finally {
+    if (temporaryDirectory.exists) temporaryDirectory.delete();
+  }
+  return { status: 200, body: '' };
+}

@@ -44,3 +44,5 @@ export async function receiveFile(
   }
   return { status, body: '' };
 }
+
+export const receiveGeneratedFile = receiveFile;

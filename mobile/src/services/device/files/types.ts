@@ -12,6 +12,8 @@ export interface SavedFile {
   version: string;
   name: string;
   mimeType: string;
+  /** A phone keeps the file in its cache directory, which no backup includes. */
+  isTemporary?: boolean;
 }
 
 export interface TextFile {
