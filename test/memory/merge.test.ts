@@ -1,5 +1,7 @@
+import { mergeFields } from '@sampan/domain/merge/mergeCustomers';
 import { beforeEach, describe, expect, test } from 'vitest';
 
+import { buildCustomer } from '../../dev/sample/recordBuilders';
 import {
   buildCustomerCreation,
   buildDeletion,
@@ -60,6 +62,14 @@ test('the other owner and collaborators become collaborators', async () => {
     ownerId: amy.id,
     collaboratorIds: [ben.id, carmen.id],
   });
+});
+
+test('the preview lists each collaborator once, without the owner', () => {
+  const [first, second] = [amy, ben].map(({ id }) =>
+    buildCustomer({ id, name: 'Chan', ownerId: id, collaboratorIds: [carmen.id] }),
+  );
+
+  expect(mergeFields(first, second, []).collaboratorIds).toEqual([carmen.id, ben.id]);
 });
 
 test.each(['followUps', 'serviceRecords', 'scheduleEntries'])(

@@ -6,6 +6,7 @@ import { appendOwnershipEvents } from '../customers/ownershipHistory';
 import { customerFieldsSchema, type Customer, type CustomerFields } from '../customers/schema';
 import { getUpdateAudit, requireRecord, type EditContext } from '../edits/definition';
 import { pickSchemaFields } from '../edits/pickChangedFields';
+import { excludeOwner } from '../edits/viewers';
 import { idSchema } from '../records/base';
 import { deleteRecord, updateRecord } from '../records/writes';
 
@@ -60,7 +61,7 @@ export function mergeFields(
     otherName: findSecondValue('name', 'otherName'),
     otherPhone: findSecondValue('phone', 'otherPhone'),
     noMarketingAt: survivor.noMarketingAt ?? duplicate.noMarketingAt,
-    collaboratorIds: [...survivor.viewerIds, ...duplicate.viewerIds],
+    collaboratorIds: excludeOwner([...survivor.viewerIds, ...duplicate.viewerIds], fields.ownerId),
   };
 }
 
