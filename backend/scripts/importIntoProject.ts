@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { createProjectContext } from '../src/common/projectContext';
 import { queryLiveRecords } from '../src/common/records';
 import type { ReadOptions } from '../src/modules/import/files/readTable';
 import type { ParseOptions } from '../src/modules/import/rows/parseRows';
 import { runImport } from '../src/modules/import/runImport';
+import { connectToProject } from './connectToProject';
 
 /** Imports as the project's first active administrator, who is also the default owner. */
 export async function importIntoProject(
@@ -12,7 +12,7 @@ export async function importIntoProject(
   options: ReadOptions & ParseOptions,
   ownerEmail?: string,
 ) {
-  const context = createProjectContext();
+  const context = connectToProject();
   const staff = await queryLiveRecords(context.database, 'staff', {
     orderBy: [['createdAt', 'asc']],
   });
