@@ -55,6 +55,16 @@ test("only the old owner's open services go with the customer", async () => {
   expect(services.map(({ ownerId }) => ownerId)).toEqual([carmen.id, amy.id, ben.id]);
 });
 
+test("a removed collaborator's open service goes to the customer's owner", async () => {
+  await firm.applyEdits(
+    amy,
+    buildServiceCreation('payroll', 'chan', { ownerId: ben.id }),
+    buildUpdate('customer', 'chan', { collaboratorIds: [] }),
+  );
+
+  expect(await firm.readRecord('serviceRecords', 'payroll')).toMatchObject({ ownerId: amy.id });
+});
+
 test('each change of owner or collaborators is recorded with who and when', async () => {
   await firm.applyEdits(
     amy,
