@@ -1,7 +1,7 @@
+import { getVisibilityFilters } from '@sampan/domain/records/visibility';
 import { randomUUID } from 'node:crypto';
 
 import { COLLECTION_NAMES } from '@sampan/domain/records/collections';
-import { getVisibilityFilters } from '@sampan/domain/records/query';
 import { beforeAll, describe, expect, test } from 'vitest';
 
 import { connectClient } from '../support/client';

@@ -1,4 +1,4 @@
-import { canView } from '../records/query';
+import { canView } from '../records/visibility';
 import { isManager, type Actor } from '../staff/policy';
 import type { Customer } from './schema';
 

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { defineEdit, requireRecord } from '../edits/definition';
 import { assertAllowed } from '../edits/rejection';
 import { isLiveRecord } from '../records/collections';
-import { canView } from '../records/query';
+import { canView } from '../records/visibility';
 import { updateRecord } from '../records/writes';
 import { NOTICE_GROUPS } from './groups';
 

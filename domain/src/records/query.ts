@@ -1,7 +1,6 @@
-import { isManager, type Actor } from '../staff/policy';
 import type { DateRange } from '../time/dateRange';
 import { getEndOfDay, getStartOfDay } from '../time/hongKongTime';
-import { COLLECTIONS, readField, type CollectionName } from './collections';
+import { readField } from './collections';
 
 export type QueryValue = string | number | boolean | null;
 
@@ -54,18 +53,3 @@ export function matchesFilters(record: object, filters: readonly QueryFilter[]):
   return filters.every((filter) => matchesFilter(record, filter));
 }
 
-function isLimitedToViewers(collection: CollectionName, actor: Actor): boolean {
-  const { audience } = COLLECTIONS[collection];
-  return audience === 'viewers' || (audience === 'viewersAndManagers' && !isManager(actor));
-}
-
-/** The filters without which the security rules deny a query by `actor`. */
-export function getVisibilityFilters(collection: CollectionName, actor: Actor): QueryFilter[] {
-  return isLimitedToViewers(collection, actor) ? [['viewerIds', 'array-contains', actor.id]] : [];
-}
-
-export function canView(actor: Actor, collection: CollectionName, record: object): boolean {
-  if (!isLimitedToViewers(collection, actor)) return true;
-  const viewerIds = readField(record, 'viewerIds');
-  return Array.isArray(viewerIds) && viewerIds.includes(actor.id);
-}

@@ -1,6 +1,7 @@
+import { canView, getVisibilityFilters } from '@sampan/domain/records/visibility';
 import { isDeepStrictEqual } from 'node:util';
 
-import { canView, getVisibilityFilters, matchesFilters } from '@sampan/domain/records/query';
+import { matchesFilters } from '@sampan/domain/records/query';
 import type { RemoteStore } from '@sampan/mobile/src/services/sync/ports';
 
 import type { MemoryBackend } from '../../support/memoryBackend';

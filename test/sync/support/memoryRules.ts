@@ -1,9 +1,9 @@
+import { canView } from '@sampan/domain/records/visibility';
 import { isDeepStrictEqual } from 'node:util';
 
 import { isClosingFollowUp } from '@sampan/domain/follow-ups/policy';
 import { isFinalStage } from '@sampan/domain/follow-ups/stages';
 import { COLLECTIONS } from '@sampan/domain/records/collections';
-import { canView } from '@sampan/domain/records/query';
 import { CLOCK_SKEW_TOLERANCE_MS } from '@sampan/domain/time/clockSkew';
 
 function getOwnerId(collection, document) {

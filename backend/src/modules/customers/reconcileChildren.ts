@@ -13,7 +13,7 @@ import {
 } from '../../common/database';
 import { getRecord, queryRecords, writeRecords } from '../../common/records';
 import { updateSummary } from '../follow-ups/updateSummary';
-import { replaceNoticeSubject } from '../notices/removeNotices';
+import { replaceNoticeSubject } from '../notices/noticeSubjects';
 import { CHILD_COLLECTIONS, moveChildrenToTrash, restoreChildren } from '../trash/trashedChildren';
 
 /** The customer that `customerId` has become after any merges. */

@@ -4,7 +4,7 @@ import {
   findDuplicateOwnersContract,
   type Contact,
 } from '@sampan/domain/duplicates/api';
-import { canView } from '@sampan/domain/records/query';
+import { canView } from '@sampan/domain/records/visibility';
 import type { Actor } from '@sampan/domain/staff/policy';
 import { HOUR_MS } from '@sampan/domain/time/durations';
 import * as z from 'zod';

@@ -4,7 +4,7 @@ import { LEGACY_ENCODINGS } from '@sampan/domain/import/schema';
 import { proposeMapping } from './files/headers';
 import { readTable, type ReadOptions, type Table } from './files/readTable';
 import { ImportFileError } from './ImportFileError';
-import { toExcerpt } from './rows/RowReader';
+import { toExcerpt } from './rows/cellText';
 
 const SAMPLE_COUNT = 3;
 const NON_ASCII_CHARACTER = /\P{ASCII}/u;

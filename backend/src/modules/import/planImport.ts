@@ -1,7 +1,7 @@
 import { RequestRejectedError } from '@sampan/domain/api/callable';
 import type { ImportReport } from '@sampan/domain/import/api';
 import type { Problem } from '@sampan/domain/import/schema';
-import { getVisibilityFilters } from '@sampan/domain/records/query';
+import { getVisibilityFilters } from '@sampan/domain/records/visibility';
 import { isManager, type Actor } from '@sampan/domain/staff/policy';
 
 import type { DocumentReader } from '../../common/database';

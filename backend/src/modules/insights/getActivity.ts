@@ -2,11 +2,8 @@ import { RequestRejectedError } from '@sampan/domain/api/callable';
 import type { FollowUp } from '@sampan/domain/follow-ups/schema';
 import type { Activity, ActivityRequest } from '@sampan/domain/insights/api';
 import { getPeriod, splitIntoWeeks, type Period } from '@sampan/domain/insights/periods';
-import {
-  getDateRangeFilters,
-  getEqualityFilters,
-  getVisibilityFilters,
-} from '@sampan/domain/records/query';
+import { getDateRangeFilters, getEqualityFilters } from '@sampan/domain/records/query';
+import { getVisibilityFilters } from '@sampan/domain/records/visibility';
 import { isManager, type Actor } from '@sampan/domain/staff/policy';
 
 import type { DocumentReader } from '../../common/database';

@@ -13,7 +13,7 @@ import { notifyAssignedStaff, notifyParticipants } from './editNotices';
 import type { PushGateway } from './PushGateway';
 import { assignPushToken, queryTokenHolders, removePushToken } from './pushTokens';
 import { addDueReminders } from './reminders';
-import { removeExpiredNotices } from './removeNotices';
+import { removeExpiredNotices } from './removeExpiredNotices';
 
 export interface NoticesContext extends BackendContext {
   pushGateway?: PushGateway;

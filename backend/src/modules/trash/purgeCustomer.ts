@@ -6,7 +6,7 @@ import { deleteDocuments, type Database } from '../../common/database';
 import type { BackendContext } from '../../common/module';
 import { getRecord, writeRecords } from '../../common/records';
 import { reconcileChildren } from '../customers/reconcileChildren';
-import { removeNoticesAbout } from '../notices/removeNotices';
+import { removeNoticesAbout } from '../notices/noticeSubjects';
 import { getTrashedCollectionPath, TRASHED_COLLECTIONS } from './trashedChildren';
 import { getTrashEntry, getTrashPath, queryTrashEntries } from './trashEntry';
 

@@ -17,9 +17,8 @@ import {
 
 import { withTimeout } from '../sync/timing';
 import type { FirebaseClient } from './client';
-import { getErrorCode } from './errorCode';
-import { fetchAccount } from './remoteStore';
-import { rethrowRequestError } from './restRequests';
+import { getErrorCode, rethrowRequestError } from './errors';
+import { fetchAccount } from './fetchAccount';
 
 const AUTH_TIMEOUT_MS = 15 * SECOND_MS;
 

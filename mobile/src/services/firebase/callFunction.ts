@@ -5,7 +5,7 @@ import * as z from 'zod';
 
 import { RemoteUnavailableError } from '../sync/errors';
 import type { FirebaseClient } from './client';
-import { getErrorCode } from './errorCode';
+import { getErrorCode } from './errors';
 
 const rejectionSchema = z.object({ details: z.object({ reason: z.string() }) });
 // The SDK reports a network failure as "internal".

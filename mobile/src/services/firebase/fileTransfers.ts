@@ -20,7 +20,7 @@ import type {
 import { RemoteUnavailableError } from '../sync/errors';
 import { parseStoredJson } from '../sync/storedJson';
 import type { FirebaseClient } from './client';
-import { rethrowRequestError } from './restRequests';
+import { rethrowRequestError } from './errors';
 
 export interface TransferOptions {
   signal: AbortSignal;

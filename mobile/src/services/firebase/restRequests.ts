@@ -25,17 +25,8 @@ import {
   type QueryConstraint,
 } from 'firebase/firestore/lite';
 
-import { RemoteUnavailableError } from '../sync/errors';
 import type { RemoteStore } from '../sync/ports';
-import { getErrorCode } from './errorCode';
-
-// The REST client reports a failed fetch as "unknown", and passes on a failed token refresh.
-const UNAVAILABLE_CODES = [
-  'unknown',
-  'unavailable',
-  'deadline-exceeded',
-  'auth/network-request-failed',
-];
+import { getErrorCode, rethrowRequestError } from './errors';
 
 const fieldValues: FieldValueFactory = {
   createTimestamp: (instant) => Timestamp.fromMillis(instant),
@@ -58,12 +49,6 @@ function buildQuery(firestore: Firestore, spec: QuerySpec) {
   }
   if (spec.limit !== undefined) constraints.push(limit(spec.limit));
   return query(collection(firestore, spec.collection), ...constraints);
-}
-
-/** Rethrows `error`, as a `RemoteUnavailableError` if it means that Firebase did not answer. */
-export function rethrowRequestError(error: unknown): never {
-  if (!UNAVAILABLE_CODES.includes(getErrorCode(error) ?? '')) throw error;
-  throw new RemoteUnavailableError('Firebase did not answer', { cause: error });
 }
 
 /** Rejects with the SDK's own error. */

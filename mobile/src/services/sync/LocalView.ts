@@ -6,12 +6,12 @@ import {
   type CollectionName,
   type StoredRecord,
 } from '@sampan/domain/records/collections';
-import { canView } from '@sampan/domain/records/query';
 import {
   applyDerivedFields,
   type CoverageByCollection,
   type Tables,
 } from '@sampan/domain/records/tables';
+import { canView } from '@sampan/domain/records/visibility';
 
 import type { QueueEntry } from './EditQueue';
 import { buildOverlay, type Overlay } from './overlay';

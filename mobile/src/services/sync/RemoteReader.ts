@@ -4,13 +4,8 @@ import {
   type CollectionName,
 } from '@sampan/domain/records/collections';
 import type { DocumentData } from '@sampan/domain/records/documentCodec';
-import {
-  canView,
-  getVisibilityFilters,
-  type QueryFilter,
-  type QuerySpec,
-  type QueryValue,
-} from '@sampan/domain/records/query';
+import type { QueryFilter, QuerySpec, QueryValue } from '@sampan/domain/records/query';
+import { canView, getVisibilityFilters } from '@sampan/domain/records/visibility';
 import { getRecordPath, type RecordKey } from '@sampan/domain/records/writes';
 
 import type { ErrorReporter, RemoteStore } from './ports';

@@ -1,6 +1,8 @@
 import type { ImportField, Problem, ProblemCode } from '@sampan/domain/import/schema';
 import { MAX_NOTE_LENGTH } from '@sampan/domain/validation/fields';
 
+import { toExcerpt, truncateText } from './cellText';
+
 export interface LabelledText {
   header: string;
   text: string;
@@ -9,26 +11,6 @@ export interface LabelledText {
 /** A non-empty cell of a mapped column. */
 export interface Cell extends LabelledText {
   field: ImportField;
-}
-
-const MAX_EXCERPT_LENGTH = 60;
-
-/** Counts code points, as the customer schema does. */
-export function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  return Array.from(text.slice(0, maxLength * 2))
-    .slice(0, maxLength)
-    .join('')
-    .trimEnd();
-}
-
-export function toSingleLine(text: string): string {
-  return text.replace(/\s+/g, ' ');
-}
-
-export function toExcerpt(text: string): string {
-  const excerpt = truncateText(text, MAX_EXCERPT_LENGTH);
-  return toSingleLine(excerpt === text ? text : `${excerpt}…`);
 }
 
 /** Holds the cells of one row, and collects its problems and the text that fits no field. */

@@ -10,10 +10,11 @@ import { classifyPhoneLabel, findLabelColumn, proposeMapping } from '../files/he
 import type { Table } from '../files/readTable';
 import type { SourceRow } from '../files/sourceRow';
 import { ImportFileError } from '../ImportFileError';
+import { toExcerpt } from './cellText';
 import { CustomerIndex } from './CustomerIndex';
 import { detectDateOrder } from './parseDate';
 import { readCustomer } from './readCustomer';
-import { RowReader, toExcerpt, type Cell, type LabelledText } from './RowReader';
+import { RowReader, type Cell, type LabelledText } from './RowReader';
 
 export interface ParseOptions {
   /** Defaults to the mapping that the headers suggest. */

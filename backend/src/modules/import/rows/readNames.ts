@@ -2,7 +2,8 @@ import type { ImportField } from '@sampan/domain/import/schema';
 import { foldText } from '@sampan/domain/search/foldText';
 import { MAX_NAME_LENGTH } from '@sampan/domain/validation/fields';
 
-import { toSingleLine, truncateText, type RowReader } from './RowReader';
+import { toSingleLine, truncateText } from './cellText';
+import type { RowReader } from './RowReader';
 
 const FAMILY_NAME_FIRST_SCRIPTS = /^[\p{sc=Han}\p{sc=Hangul}\p{sc=Hiragana}\p{sc=Katakana} ]+$/u;
 const HAN_CHARACTER_OR_WORD = /\p{sc=Han}|[^\P{L}\p{sc=Han}]+/gu;

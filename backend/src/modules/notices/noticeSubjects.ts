@@ -1,19 +1,7 @@
-import { NOTICE_RETENTION_DAYS } from '@sampan/domain/notices/schema';
 import { deleteRecord } from '@sampan/domain/records/writes';
-import { DAY_MS } from '@sampan/domain/time/durations';
 
-import { BATCH_SIZE, deleteDocuments, runInBatches, type Database } from '../../common/database';
-import type { BackendContext } from '../../common/module';
+import { BATCH_SIZE, runInBatches, type Database } from '../../common/database';
 import { queryLiveRecords, writeRecords, type RecordQuery } from '../../common/records';
-
-/** Devices drop these by age, so no tombstone is needed. */
-export function removeExpiredNotices({ database, getCurrentTime }: BackendContext): Promise<void> {
-  const oldestKept = getCurrentTime() - NOTICE_RETENTION_DAYS * DAY_MS;
-  return deleteDocuments(database, {
-    collection: 'notices',
-    filters: [['createdAt', '<', oldestKept]],
-  });
-}
 
 function getSubjectQuery(subjectId: string): RecordQuery {
   return { filters: [['subjectIds', 'array-contains', subjectId]], limit: BATCH_SIZE };
