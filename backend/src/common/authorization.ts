@@ -1,6 +1,5 @@
 import { ACCOUNT_DISABLED } from '@sampan/domain/api/callable';
-import { isLiveRecord } from '@sampan/domain/records/collections';
-import { hasRole, resolveActor, type Actor } from '@sampan/domain/staff/policy';
+import { hasRole, isActiveStaff, resolveActor, type Actor } from '@sampan/domain/staff/policy';
 import type { Role } from '@sampan/domain/staff/schema';
 import { HttpsError } from 'firebase-functions/https';
 
@@ -24,7 +23,7 @@ export async function findActor(
   token: CallerToken,
 ): Promise<Actor | undefined> {
   const staff = await getRecord(reader, 'staff', token.uid);
-  return isLiveRecord(staff) && staff.active ? resolveActor(staff, token.role) : undefined;
+  return isActiveStaff(staff) ? resolveActor(staff, token.role) : undefined;
 }
 
 export async function requireActor(

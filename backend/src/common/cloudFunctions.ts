@@ -3,12 +3,7 @@ import { EditRejectedError } from '@sampan/domain/edits/rejection';
 import { parseStoredRecord } from '@sampan/domain/records/collections';
 import { decodeDocument } from '@sampan/domain/records/documentCodec';
 import { HONG_KONG_TIME_ZONE } from '@sampan/domain/time/hongKongTime';
-import {
-  onDocumentCreated,
-  onDocumentUpdated,
-  onDocumentWritten,
-  type DocumentSnapshot,
-} from 'firebase-functions/firestore';
+import { onDocumentUpdated, onDocumentWritten, type DocumentSnapshot } from 'firebase-functions/firestore';
 import { HttpsError, onCall } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import * as z from 'zod';
@@ -57,20 +52,15 @@ export function toTriggerFunction(trigger: RecordTrigger) {
     if (!snapshot || !data) return undefined;
     return parseStoredRecord(trigger.collection, decodeDocument(snapshot.id, data));
   };
-  const handleChange = async (change?: { before?: DocumentSnapshot; after?: DocumentSnapshot }) => {
+  const handleChange = async (change?: { before: DocumentSnapshot; after: DocumentSnapshot }) => {
     const after = parseSnapshot(change?.after);
     // Only the server removes documents, and it does the related cleanup itself.
     if (after) await trigger.handle({ before: parseSnapshot(change?.before), after });
   };
 
-  switch (trigger.event) {
-    case 'created':
-      return onDocumentCreated(options, ({ data }) => handleChange({ after: data }));
-    case 'updated':
-      return onDocumentUpdated(options, ({ data }) => handleChange(data));
-    case 'written':
-      return onDocumentWritten(options, ({ data }) => handleChange(data));
-  }
+  return trigger.event === 'updated'
+    ? onDocumentUpdated(options, ({ data }) => handleChange(data))
+    : onDocumentWritten(options, ({ data }) => handleChange(data));
 }
 
 export function toScheduledFunction(job: ScheduledJob) {

@@ -29,7 +29,7 @@ export interface CallableHandler<
 export interface RecordTrigger<Name extends CollectionName = CollectionName> {
   name: string;
   collection: Name;
-  event: 'created' | 'updated' | 'written';
+  event: 'updated' | 'written';
   handle(change: RecordChange<Name>): Promise<void>;
 }
 

@@ -2,12 +2,11 @@ import { compare } from 'compare-versions';
 import * as z from 'zod';
 
 import { defineCallable } from '../api/callable';
-import { createOptionalTextSchema } from '../validation/fields';
+import { createOptionalTextSchema, MAX_URL_LENGTH } from '../validation/fields';
 import { encodeValidationMessage } from '../validation/messages';
 
 export const APP_CONFIG_PATH = 'appConfig/current';
 
-const MAX_URL_LENGTH = 2000;
 const VERSION_PATTERN = /^\d{1,6}\.\d{1,6}\.\d{1,6}$/;
 
 // `abort` skips the comparison below, which throws on a malformed version.

@@ -20,7 +20,7 @@ import { canManageCustomer } from './policy';
 import { requireEditableCustomer } from './requireEditableCustomer';
 import { customerFieldsSchema, type Customer } from './schema';
 
-export const createCustomer = defineEdit(
+const createCustomer = defineEdit(
   z.strictObject({
     kind: z.literal('customer.create'),
     recordId: idSchema,
@@ -71,7 +71,7 @@ function planReassignment(context: EditContext, recordId: string, changes: Parti
   return planAssignment(context, customer, { ownerId, collaboratorIds });
 }
 
-export const updateCustomer = defineEdit(
+const updateCustomer = defineEdit(
   z.strictObject({
     kind: z.literal('customer.update'),
     recordId: idSchema,
@@ -94,7 +94,7 @@ export const updateCustomer = defineEdit(
   },
 );
 
-export const deleteCustomer = defineEdit(
+const deleteCustomer = defineEdit(
   z.strictObject({ kind: z.literal('customer.delete'), recordId: idSchema }),
   ({ recordId }, context) => {
     const customer = requireManageableCustomer(context, recordId);
@@ -102,3 +102,5 @@ export const deleteCustomer = defineEdit(
     return { writes: [deleteRecord('customers', customer, access)], isDirect: false };
   },
 );
+
+export const CUSTOMER_EDITS = [createCustomer, updateCustomer, deleteCustomer] as const;

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { createCustomer, deleteCustomer, updateCustomer } from '../customers/edits';
+import { CUSTOMER_EDITS } from '../customers/edits';
 import { FOLLOW_UP_EDITS } from '../follow-ups/edits';
 import { NOTICE_EDITS } from '../notices/edits';
 import { idSchema } from '../records/base';
@@ -15,9 +15,7 @@ import type { EditContext, EditDefinition, EditPlan } from './definition';
 import { assertAllowed, REJECTION_REASONS } from './rejection';
 
 const EDIT_DEFINITIONS = [
-  createCustomer,
-  updateCustomer,
-  deleteCustomer,
+  ...CUSTOMER_EDITS,
   ...FOLLOW_UP_EDITS,
   ...SCHEDULE_EDITS,
   ...SERVICE_RECORD_EDITS,

@@ -1,7 +1,8 @@
 import { pickAccessFields, type AccessFields } from '../records/base';
-import { isLiveRecord, type CollectionName } from '../records/collections';
+import type { CollectionName } from '../records/collections';
 import { getRevocationId } from '../records/revocation';
 import { setRecord, type RecordWrite } from '../records/writes';
+import { isActiveStaff } from '../staff/policy';
 import type { EditContext } from './definition';
 import { assertAllowed } from './rejection';
 
@@ -13,7 +14,7 @@ export function excludeOwner(staffIds: readonly string[], ownerId: string): stri
 export function assertActiveStaff(context: EditContext, staffIds: readonly string[]): void {
   const members = staffIds.map((staffId) => context.getRecord('staff', staffId));
   assertAllowed(
-    members.every((member) => isLiveRecord(member) && member.active),
+    members.every(isActiveStaff),
     'inactiveStaff',
   );
 }

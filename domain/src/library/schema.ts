@@ -1,17 +1,10 @@
 import * as z from 'zod';
 
 import { auditShape, syncedShape } from '../records/base';
-import {
-  createRequiredTextSchema,
-  createTextSchema,
-  MAX_NOTE_LENGTH,
-  nameSchema,
-  selectedIdSchema,
-} from '../validation/fields';
+import { createRequiredTextSchema, createTextSchema, MAX_NOTE_LENGTH, MAX_URL_LENGTH, nameSchema, selectedIdSchema } from '../validation/fields';
 import { encodeValidationMessage } from '../validation/messages';
 import { isWebLink } from './videoLinks';
 
-const MAX_URL_LENGTH = 2000;
 
 export const CATEGORY_KINDS = ['video', 'document'] as const;
 

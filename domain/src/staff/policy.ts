@@ -1,9 +1,14 @@
+import type { Tombstone } from '../records/base';
 import { ROLES, roleSchema, type Role, type Staff } from './schema';
 
 /** The signed-in person on whose behalf code runs. */
 export interface Actor {
   id: string;
   role: Role;
+}
+
+export function isActiveStaff(record: Staff | Tombstone | undefined): record is Staff {
+  return record?.deleted === false && record.active;
 }
 
 export function hasRole(actor: Pick<Actor, 'role'>, minimumRole: Role): boolean {

@@ -7,6 +7,7 @@ import { encodeValidationMessage } from './messages';
 export const MAX_NAME_LENGTH = 100;
 export const MAX_NOTE_LENGTH = 2000;
 export const MAX_EMAIL_LENGTH = 254;
+export const MAX_URL_LENGTH = 2000;
 export const MAX_STAFF_LIST_LENGTH = 50;
 
 /** Counts code points: many Hong Kong characters take two UTF-16 code units. */

@@ -5,7 +5,7 @@ import {
   type HandOverRequest,
 } from '@sampan/domain/hand-over/handOver';
 import { isLiveRecord } from '@sampan/domain/records/collections';
-import { isManager } from '@sampan/domain/staff/policy';
+import { isActiveStaff, isManager } from '@sampan/domain/staff/policy';
 import { roleSchema } from '@sampan/domain/staff/schema';
 import { MINUTE_MS } from '@sampan/domain/time/durations';
 import * as z from 'zod';
@@ -50,7 +50,7 @@ async function areAllActive(
   staffIds: readonly string[],
 ): Promise<boolean> {
   const staff = await Promise.all(staffIds.map((id) => getRecord(transaction, 'staff', id)));
-  return staff.every((member) => isLiveRecord(member) && member.active);
+  return staff.every(isActiveStaff);
 }
 
 export async function startHandOver(

@@ -1,3 +1,4 @@
+import type { Assignment } from '@sampan/domain/customers/ownershipHistory';
 import { randomUUID } from 'node:crypto';
 
 import { getCreationAudit } from '@sampan/domain/edits/definition';
@@ -13,7 +14,6 @@ import { addNotice } from '../notices/addNotice';
 import { getJobId, getJobPath, startAttempt, type ImportJob } from './importJob';
 import { planImport, type ImportOptions } from './planImport';
 import type { ParsedCustomer } from './rows/parseRows';
-import type { Assignment } from './rows/readAssignment';
 
 type NewCustomer = ParsedCustomer & Assignment;
 

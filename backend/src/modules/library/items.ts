@@ -1,4 +1,5 @@
 import { RequestRejectedError } from '@sampan/domain/api/callable';
+import { getCreationAudit, getUpdateAudit } from '@sampan/domain/edits/definition';
 import { ITEM_COLLECTIONS, type CategoryKind } from '@sampan/domain/library/schema';
 import {
   deleteRecord,
@@ -26,7 +27,7 @@ export async function createItem(
   const existing = await getRecord(transaction, collection, recordId);
   if (existing?.deleted) throw new RequestRejectedError('notFound');
   await assertCategoryExists(transaction, kind, fields.categoryId);
-  const record = { ...fields, createdAt: now, updatedAt: now, updatedBy: actor.id };
+  const record = { ...fields, ...getCreationAudit({ actor, now }) };
   writeRecords(transaction, [setRecord(collection, recordId, record, existing?.revision)]);
 }
 
@@ -39,7 +40,7 @@ export async function updateItem(
   const collection = ITEM_COLLECTIONS[kind];
   await requireLiveRecord(transaction, collection, recordId);
   if (changes.categoryId) await assertCategoryExists(transaction, kind, changes.categoryId);
-  const fields = { ...changes, updatedAt: now, updatedBy: actor.id };
+  const fields = { ...changes, ...getUpdateAudit({ actor, now }) };
   writeRecords(transaction, [updateRecord(collection, recordId, fields)]);
 }
 

@@ -3,6 +3,7 @@ import { noticeSchema } from '@sampan/domain/notices/schema';
 import { instantSchema } from '@sampan/domain/records/base';
 import { isLiveRecord } from '@sampan/domain/records/collections';
 import { isReminderActive } from '@sampan/domain/schedule/timing';
+import { isActiveStaff } from '@sampan/domain/staff/policy';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@sampan/domain/time/durations';
 import { warn } from 'firebase-functions/logger';
 import type * as z from 'zod';
@@ -47,7 +48,7 @@ async function claimPush(transaction: Transaction, noticeId: string, now: number
   if (!notice || notice.pushDueAt > now) return undefined;
 
   const recipient = await getRecord(transaction, 'staff', String(notice.viewerIds[0]));
-  if (!isLiveRecord(recipient) || !recipient.active || (await isStale(transaction, notice, now))) {
+  if (!isActiveStaff(recipient) || (await isStale(transaction, notice, now))) {
     setPushDueTime(transaction, noticeId, null);
     return undefined;
   }

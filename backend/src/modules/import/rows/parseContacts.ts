@@ -2,6 +2,8 @@ import type { ProblemCode } from '@sampan/domain/import/schema';
 import { normalizePhone } from '@sampan/domain/phone/normalizePhone';
 import { emailSchema } from '@sampan/domain/validation/fields';
 
+import { hasContent } from '../files/sourceRow';
+
 /** The valid values of one cell, and the reason when they are not all of its content. */
 export interface ParsedValues {
   values: string[];
@@ -25,7 +27,6 @@ const PHONE_CANDIDATE = /(?:\b[a-z]+|\(?\+? ?\(?)\d(?:[\d ().-]|(?<=\d)[a-z]+|[a
 const PHONE_LABEL =
   /(?<![a-z])(tel|phone|mobile|mob|cell|office|work|home|whatsapp|or|and)(?![a-z])|\b[tmohw]\b|電話|电话|手機|手机|手提|公司|或/gi;
 const DISPLAY_NAME_OR_SCHEME = /(?<=^|[>;\n])[^@<>;\n]*<|mailto:/gi;
-const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
 /** A label between two numbers belongs to the second if the cell starts with a label. */
 function maskFaxNumbers(text: string): string {
@@ -82,7 +83,7 @@ export function parsePhones(cellText: string): ParsedValues {
       return phones.length > 0 ? ' ' : candidate;
     });
   if (values.length === 0) return { values, problem: 'invalidPhone' };
-  return LETTER_OR_DIGIT.test(unreadText) ? { values, problem: 'partlyRead' } : { values };
+  return hasContent([unreadText]) ? { values, problem: 'partlyRead' } : { values };
 }
 
 /** Accepts a list of addresses, each plain or as `Name <address>`. */

@@ -1,3 +1,4 @@
+import type { Assignment } from '@sampan/domain/customers/ownershipHistory';
 import { excludeOwner } from '@sampan/domain/edits/viewers';
 import { foldText } from '@sampan/domain/search/foldText';
 import { isManager, type Actor } from '@sampan/domain/staff/policy';
@@ -5,11 +6,6 @@ import type { Staff } from '@sampan/domain/staff/schema';
 import { MAX_STAFF_LIST_LENGTH } from '@sampan/domain/validation/fields';
 
 import type { RowReader } from './RowReader';
-
-export interface Assignment {
-  ownerId: string;
-  collaboratorIds: string[];
-}
 
 const BRACKETED_ADDRESS = /<([^<>]+)>$/;
 const WORD = /\p{sc=Han}+|[^\P{L}\p{sc=Han}]+|\d+/gu;
