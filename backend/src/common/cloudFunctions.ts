@@ -3,7 +3,11 @@ import { EditRejectedError } from '@sampan/domain/edits/rejection';
 import { parseStoredRecord } from '@sampan/domain/records/collections';
 import { decodeDocument } from '@sampan/domain/records/documentCodec';
 import { HONG_KONG_TIME_ZONE } from '@sampan/domain/time/hongKongTime';
-import { onDocumentUpdated, onDocumentWritten, type DocumentSnapshot } from 'firebase-functions/firestore';
+import {
+  onDocumentUpdated,
+  onDocumentWritten,
+  type DocumentSnapshot,
+} from 'firebase-functions/firestore';
 import { HttpsError, onCall } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import * as z from 'zod';

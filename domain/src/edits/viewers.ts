@@ -13,10 +13,7 @@ export function excludeOwner(staffIds: readonly string[], ownerId: string): stri
 
 export function assertActiveStaff(context: EditContext, staffIds: readonly string[]): void {
   const members = staffIds.map((staffId) => context.getRecord('staff', staffId));
-  assertAllowed(
-    members.every(isActiveStaff),
-    'inactiveStaff',
-  );
+  assertAllowed(members.every(isActiveStaff), 'inactiveStaff');
 }
 
 /**

@@ -1,10 +1,16 @@
 import * as z from 'zod';
 
 import { auditShape, syncedShape } from '../records/base';
-import { createRequiredTextSchema, createTextSchema, MAX_NOTE_LENGTH, MAX_URL_LENGTH, nameSchema, selectedIdSchema } from '../validation/fields';
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  MAX_NOTE_LENGTH,
+  MAX_URL_LENGTH,
+  nameSchema,
+  selectedIdSchema,
+} from '../validation/fields';
 import { encodeValidationMessage } from '../validation/messages';
 import { isWebLink } from './videoLinks';
-
 
 export const CATEGORY_KINDS = ['video', 'document'] as const;
 

@@ -52,4 +52,3 @@ function matchesFilter(record: object, [field, operator, operand]: QueryFilter):
 export function matchesFilters(record: object, filters: readonly QueryFilter[]): boolean {
   return filters.every((filter) => matchesFilter(record, filter));
 }
-

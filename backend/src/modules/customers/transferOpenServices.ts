@@ -15,7 +15,6 @@ export const transferOpenServices = defineEditEffect(
     );
     if (departedIds.length === 0) return;
 
-
     const services = await queryLiveRecords(transaction, 'serviceRecords', {
       filters: [['customerId', '==', after.id]],
     });

@@ -12,4 +12,3 @@ export function removeExpiredNotices({ database, getCurrentTime }: BackendContex
     filters: [['createdAt', '<', oldestKept]],
   });
 }
-

@@ -19,4 +19,3 @@ export function rethrowRequestError(error: unknown): never {
   if (!UNAVAILABLE_CODES.includes(getErrorCode(error) ?? '')) throw error;
   throw new RemoteUnavailableError('Firebase did not answer', { cause: error });
 }
-

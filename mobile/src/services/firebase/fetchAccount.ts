@@ -47,4 +47,3 @@ export async function fetchAccount(
     return rethrowRequestError(error);
   }
 }
-

@@ -17,4 +17,3 @@ export function toExcerpt(text: string): string {
   const excerpt = truncateText(text, MAX_EXCERPT_LENGTH);
   return toSingleLine(excerpt === text ? text : `${excerpt}…`);
 }
-
