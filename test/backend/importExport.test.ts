@@ -35,14 +35,9 @@ async function sendTransfer(client, contract, request, body?) {
   });
 }
 
-/** Returns the request that imports the names for the client's own user. */
-async function uploadNames(client, names) {
-  const response = await sendTransfer(
-    client,
-    uploadImportFileContract,
-    null,
-    ['Name', ...names].join('\n'),
-  );
+/** Returns the request that imports the first column as names, for the client's own user. */
+async function uploadText(client, text) {
+  const response = await sendTransfer(client, uploadImportFileContract, null, text);
   return {
     ...(await response.json()),
     encoding: null,
@@ -54,6 +49,8 @@ async function uploadNames(client, names) {
     defaultOwnerId: client.userId,
   };
 }
+
+const uploadNames = (client, names) => uploadText(client, ['Name', ...names].join('\n'));
 
 async function requestFollowUpExport(account) {
   const list = { collection: 'followUps', filters: NO_FOLLOW_UP_FILTERS };
@@ -78,6 +75,16 @@ describe('functions', () => {
     ]);
 
     expect(await listLiveRecords('customers')).toHaveLength(450);
+  });
+
+  test('a row with the name and other phone of a stored customer is present', async () => {
+    const fields = { id: 'chan', name: 'Chan', otherPhone: '+85291234567', ownerId: amy.id };
+    await server.insertRecords({ customers: [buildCustomer(fields)] });
+    const client = await connectClient(amy);
+    const file = 'Name,Phone\nChan,91234567';
+    const request = { ...(await uploadText(client, file)), mapping: ['name', 'phone'] };
+
+    expect(await client.callFunction('previewImport', request)).toMatchObject({ presentCount: 1 });
   });
 
   test('the progress of a job counts its added customers', async () => {

@@ -2,9 +2,14 @@ import type { DocumentData } from '@sampan/domain/records/documentCodec';
 import type { QuerySpec } from '@sampan/domain/records/query';
 import type { DocumentWrite } from '@sampan/domain/records/writes';
 
+export interface DocumentQuery extends QuerySpec {
+  /** The only fields that the caller reads, besides `id`. */
+  select?: string[];
+}
+
 export interface DocumentReader {
   getDocument(path: string): Promise<DocumentData | undefined>;
-  queryDocuments(query: QuerySpec): Promise<DocumentData[]>;
+  queryDocuments(query: DocumentQuery): Promise<DocumentData[]>;
 }
 
 /** Writes are buffered until the callback returns, so a read may follow a write but cannot see it. */

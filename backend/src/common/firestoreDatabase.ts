@@ -4,7 +4,6 @@ import {
   encodeValue,
   type FieldValueFactory,
 } from '@sampan/domain/records/documentCodec';
-import type { QuerySpec } from '@sampan/domain/records/query';
 import {
   FieldPath,
   FieldValue,
@@ -14,7 +13,7 @@ import {
   type Transaction as FirestoreTransaction,
 } from 'firebase-admin/firestore';
 
-import type { Database, DocumentReader } from './database';
+import type { Database, DocumentQuery, DocumentReader } from './database';
 
 export const adminFieldValues: FieldValueFactory = {
   createTimestamp: (instant) => Timestamp.fromMillis(instant),
@@ -22,8 +21,8 @@ export const adminFieldValues: FieldValueFactory = {
   createIncrement: () => FieldValue.increment(1),
 };
 
-function buildQuery(firestore: Firestore, spec: QuerySpec): Query {
-  const { filters = [], orderBy = [], startAfter, limit } = spec;
+function buildQuery(firestore: Firestore, spec: DocumentQuery): Query {
+  const { filters = [], orderBy = [], startAfter, limit, select } = spec;
   const toFieldPath = (field: string) => (field === 'id' ? FieldPath.documentId() : field);
 
   let query: Query = firestore.collection(spec.collection);
@@ -36,6 +35,7 @@ function buildQuery(firestore: Firestore, spec: QuerySpec): Query {
       ...orderBy.map(([field], index) => encodeValue(field, startAfter[index], adminFieldValues)),
     );
   }
+  if (select) query = query.select(...select);
   return limit === undefined ? query : query.limit(limit);
 }
 

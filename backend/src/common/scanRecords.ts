@@ -1,27 +1,36 @@
-import { readField, type CollectionName, type RecordOf } from '@sampan/domain/records/collections';
+import {
+  parseStoredRecord,
+  type CollectionName,
+  type RecordOf,
+} from '@sampan/domain/records/collections';
+import type { DocumentData } from '@sampan/domain/records/documentCodec';
 import type { QueryValue } from '@sampan/domain/records/query';
 
-import type { DocumentReader } from './database';
-import { queryRecords, type RecordQuery } from './records';
+import type { DocumentQuery, DocumentReader } from './database';
 
 const PAGE_SIZE = 2000;
 
-/** Yields every live record of a query, holding one page at a time. `orderBy` must end with `id`. */
+/** Yields every document of a query, holding one page at a time. `orderBy` must end with `id`. */
+export async function* scanDocuments(
+  reader: DocumentReader,
+  { orderBy = [['id', 'asc']], ...query }: Omit<DocumentQuery, 'startAfter' | 'limit'>,
+): AsyncGenerator<DocumentData> {
+  let startAfter: QueryValue[] | undefined;
+  do {
+    const page = await reader.queryDocuments({ ...query, orderBy, startAfter, limit: PAGE_SIZE });
+    yield* page;
+    const lastDocument = page[PAGE_SIZE - 1];
+    startAfter = lastDocument && orderBy.map(([field]) => lastDocument[field] as QueryValue);
+  } while (startAfter);
+}
+
 export async function* scanLiveRecords<Name extends CollectionName>(
   reader: DocumentReader,
   collection: Name,
-  { filters, orderBy = [['id', 'asc']] }: Pick<RecordQuery, 'filters' | 'orderBy'> = {},
+  query: Pick<DocumentQuery, 'filters' | 'orderBy'> = {},
 ): AsyncGenerator<RecordOf<Name>> {
-  let startAfter: QueryValue[] | undefined;
-  do {
-    const page = await queryRecords(reader, collection, {
-      filters,
-      orderBy,
-      startAfter,
-      limit: PAGE_SIZE,
-    });
-    yield* page.filter((record): record is RecordOf<Name> => !record.deleted);
-    const lastRecord = page[PAGE_SIZE - 1];
-    startAfter = lastRecord && orderBy.map(([field]) => readField(lastRecord, field) as QueryValue);
-  } while (startAfter);
+  for await (const data of scanDocuments(reader, { ...query, collection })) {
+    const record = parseStoredRecord(collection, data);
+    if (!record.deleted) yield record;
+  }
 }

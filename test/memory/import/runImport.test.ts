@@ -164,6 +164,14 @@ describe('customers that are already present', () => {
     });
   });
 
+  test('a deleted customer does not count as present', async () => {
+    database.insertRecords({
+      customers: [{ id: 'wong', deleted: true, revision: 2, syncAt: NOW, viewerIds: [amy.id] }],
+    });
+
+    expect(await importText(amy, 'Name\nWong')).toMatchObject({ newCount: 1 });
+  });
+
   test('a row that repeats an earlier row is added once and reported', async () => {
     expect(await importText(amy, 'Name,Phone\nWong,91234567\nwong,9123 4567')).toMatchObject({
       newCount: 1,

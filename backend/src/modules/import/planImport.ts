@@ -7,9 +7,9 @@ import { isManager, type Actor } from '@sampan/domain/staff/policy';
 import type { DocumentReader } from '../../common/database';
 import type { BackendContext } from '../../common/module';
 import { queryLiveRecords } from '../../common/records';
-import { scanLiveRecords } from '../../common/scanRecords';
+import { scanDocuments } from '../../common/scanRecords';
 import { readTable, type ReadOptions } from './files/readTable';
-import { CustomerIndex } from './rows/CustomerIndex';
+import { CustomerIndex, identitySchema } from './rows/CustomerIndex';
 import { parseRows, type ParseOptions } from './rows/parseRows';
 import { createAssignmentReader } from './rows/readAssignment';
 
@@ -22,9 +22,14 @@ const MAX_REPORTED_PROBLEM_COUNT = 100_000;
 
 async function indexVisibleCustomers(reader: DocumentReader, actor: Actor) {
   const index = new CustomerIndex();
-  const filters = getVisibilityFilters('customers', actor);
-  for await (const customer of scanLiveRecords(reader, 'customers', { filters }))
-    index.add(customer);
+  const documents = scanDocuments(reader, {
+    collection: 'customers',
+    filters: getVisibilityFilters('customers', actor),
+    select: ['deleted', ...identitySchema.keyof().options],
+  });
+  for await (const data of documents) {
+    if (!data.deleted) index.add(identitySchema.parse(data));
+  }
   return index;
 }
 

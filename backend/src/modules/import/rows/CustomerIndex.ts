@@ -1,7 +1,16 @@
-import type { Customer } from '@sampan/domain/customers/schema';
+import { customerSchema } from '@sampan/domain/customers/schema';
 import { foldText } from '@sampan/domain/search/foldText';
+import type * as z from 'zod';
 
-type Identity = Pick<Customer, 'name' | 'company' | 'phone' | 'otherPhone' | 'email'>;
+export const identitySchema = customerSchema.pick({
+  name: true,
+  company: true,
+  phone: true,
+  otherPhone: true,
+  email: true,
+});
+
+type Identity = z.infer<typeof identitySchema>;
 
 function toKey(text: string): string {
   return foldText(text).replace(/\s/g, '');
