@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { buildCustomer } from '../../../dev/sample/recordBuilders';
 import { toCalendarDate, toInstant } from '../time/hongKongTime';
@@ -75,9 +75,15 @@ test('a suggested date that falls on a weekend moves to Monday', () => {
   expect(suggestNextActionDate('A', 'contacted', '2027-03-17')).toBe('2027-03-22');
 });
 
-test('the working day after Friday is Monday', () => {
-  expect(getNextWorkingDay('2027-03-19')).toBe('2027-03-22');
-});
+test.each(['Asia/Hong_Kong', 'America/Vancouver', 'Pacific/Kiritimati'])(
+  'in %s the working day after Friday is Monday',
+  (timeZone) => {
+    onTestFinished(() => vi.unstubAllEnvs());
+    vi.stubEnv('TZ', timeZone);
+
+    expect(getNextWorkingDay('2027-03-19')).toBe('2027-03-22');
+  },
+);
 
 test.each([
   ['has ended with nothing logged', '12:00', null, true],
