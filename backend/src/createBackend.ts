@@ -20,7 +20,7 @@ import type { FileStore } from './modules/library/fileStore';
 import { createStaffModule } from './modules/staff';
 import { createRecordModules } from './recordModules';
 
-export interface BackendDependencies extends NoticesContext {
+interface BackendDependencies extends NoticesContext {
   auth: Auth;
   fileStore: FileStore;
 }

@@ -12,7 +12,7 @@ import { buildScheduleEntry, buildServiceRecord, buildStaff } from './recordBuil
 import { buildSampleTemplates } from './sampleTemplates';
 import * as words from './vocabulary';
 
-export interface FirmOptions {
+interface FirmOptions {
   seed: number;
   /** Includes the people of dev/accounts.json. */
   staffCount: number;

@@ -7,7 +7,7 @@ import writeExcelFile, { type Cell } from 'write-excel-file/node';
 /** Text, or a date with an optional time, both in Hong Kong. */
 export type ExportCell = string | { date: CalendarDate; time?: ClockTime } | null;
 
-export interface ExportTable {
+interface ExportTable {
   title: string;
   headers: string[];
   rows: ExportCell[][];

@@ -6,7 +6,7 @@ import { setRecord, toDocumentWrite } from '@sampan/domain/records/writes';
 import type { Transaction } from '../../common/database';
 import { getRecord } from '../../common/records';
 
-export interface NewNotice {
+interface NewNotice {
   /** Identifies the event. A second notice with the same `id` and recipient is not written. */
   id: string;
   recipientId: string;

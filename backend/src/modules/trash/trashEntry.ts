@@ -20,7 +20,7 @@ const trashEntrySchema = z.object({
   isErasure: z.boolean(),
 });
 
-export type TrashEntry = z.infer<typeof trashEntrySchema>;
+type TrashEntry = z.infer<typeof trashEntrySchema>;
 
 export const getTrashPath = (customerId: string) => `trash/${customerId}`;
 

@@ -22,7 +22,7 @@ import { fetchAccount } from './fetchAccount';
 
 const AUTH_TIMEOUT_MS = 15 * SECOND_MS;
 
-export type AuthFailure =
+type AuthFailure =
   | 'wrongCredentials'
   | 'tooManyAttempts'
   | 'disabled'

@@ -13,7 +13,7 @@ const SESSION_END_REASONS: Record<string, SessionEndReason> = {
   'auth/invalid-refresh-token': 'credentialRevoked',
 };
 
-export type AccountDetails =
+type AccountDetails =
   | (Extract<AccountStatus, { status: 'active' }> & { profile: Staff })
   | { status: SessionEndReason };
 
