@@ -36,9 +36,13 @@ import { useLastDefined } from '../shared/useLastDefined';
 import { EntryFormFields, entryFormSchema, formatReminder } from './EntryFormFields';
 import { useSpanText } from './EntryRow';
 
+function EntryCustomer({ entry }: { entry: ScheduleEntry }) {
+  const customer = useRecord('customers', entry.customerId);
+  return customer && <CustomerLink customer={customer} />;
+}
+
 function EntryFooter({ entry }: { entry: ScheduleEntry }) {
   const { t } = useTranslation();
-  const customer = useRecord('customers', entry.customerId);
   const calendarExport = useAction(() =>
     shareTextFile({
       name: 'sampan-schedule.ics',
@@ -48,7 +52,6 @@ function EntryFooter({ entry }: { entry: ScheduleEntry }) {
   );
   return (
     <>
-      {customer && <CustomerLink customer={customer} />}
       <Button
         variant="secondary"
         icon="calendar-outline"
@@ -65,6 +68,7 @@ function ReadOnlyEntry({ entry }: { entry: ScheduleEntry }) {
   const getStaffName = useStaffNameLookup();
   return (
     <ScrollScreen>
+      <EntryCustomer entry={entry} />
       <Card>
         <AppText variant="name">{entry.title || t('schedule.erasedTitle')}</AppText>
         <AppText tone="info">{useSpanText(entry, true)}</AppText>
@@ -124,6 +128,7 @@ function EntryEditForm({ entry }: { entry: ScheduleEntry }) {
 
   return (
     <FormScreen form={form} onSubmit={updateEntry} isDraftRestored={isDraftRestored}>
+      <EntryCustomer entry={entry} />
       <EntryFormFields form={form} ownerId={entry.ownerId} entryId={recordId} />
       <EntryFooter entry={entry} />
       <DeleteButton
