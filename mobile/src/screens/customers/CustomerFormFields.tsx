@@ -85,12 +85,19 @@ export function CustomerFormFields({
         name="name"
         label={t('customers.fields.name')}
         autoCapitalize="words"
+        autoFocus={!customer}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('company')}
       />
       <FormTextField
         control={control}
         name="company"
         label={t('customers.fields.company')}
         autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('phone')}
       />
       <PhoneField control={control} name="phone" label={t('customers.fields.phone')} />
       <DuplicateWarning control={control} name="phone" customer={customer} />
