@@ -18,6 +18,7 @@ export const todayMessages = defineMessages({
     quickLog: {
       spoke: 'Spoke',
       sent: 'Sent',
+      noAnswerHint: 'If nobody answered: {{date}}',
       undone: 'Follow-up removed',
       customerGone: 'This customer is no longer available. Copy your note before closing.',
     },
@@ -41,6 +42,7 @@ export const todayMessages = defineMessages({
     quickLog: {
       spoke: '已傾談',
       sent: '已傳送',
+      noAnswerHint: '如未有回應：{{date}}',
       undone: '已移除跟進記錄',
       customerGone: '已無法開啟這位客戶。關閉前請先複製你的備註。',
     },

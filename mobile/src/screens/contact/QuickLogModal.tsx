@@ -28,6 +28,8 @@ function QuickLogForm({ quickLog, customer }: { quickLog: QuickLog; customer: Cu
   const today = useToday();
   const save = useSaveQuickLog(quickLog, customer);
   const isNoteTooLong = !followUpFieldsSchema.shape.note.safeParse(quickLog.note).success;
+  const reachedDate = getNextActionDate(quickLog, customer, 'reached', today);
+  const noAnswerDate = getNextActionDate(quickLog, customer, 'noAnswer', today);
   const isWritten = quickLog.method === 'message' || quickLog.method === 'email';
 
   const footer = (
@@ -63,10 +65,15 @@ function QuickLogForm({ quickLog, customer }: { quickLog: QuickLog; customer: Cu
       />
       <ChipField
         label={t('followUps.fields.nextActionAt')}
+        hint={
+          noAnswerDate && noAnswerDate !== reachedDate
+            ? t('today.quickLog.noAnswerHint', { date: formatDate(noAnswerDate, 'weekdayAndDay') })
+            : undefined
+        }
         options={createOptions([...listNextActionDates(today), null], (date) =>
           date ? formatDate(date, 'weekdayAndDay') : t('common.none'),
         )}
-        value={getNextActionDate(quickLog, customer, 'reached', today)}
+        value={reachedDate}
         onChange={(nextActionDate) => setQuickLog({ ...quickLog, nextActionDate })}
       />
       <TextField
