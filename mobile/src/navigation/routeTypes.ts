@@ -57,7 +57,7 @@ export type ScreenParams = {
   Duplicates: undefined;
   Merge: { survivorId: string; duplicateId: string };
   Templates: undefined;
-  TemplateForm: { templateId?: string } | undefined;
+  TemplateForm: { templateId?: string; locale?: string } | undefined;
   ColdRules: undefined;
   Import: undefined;
   Sync: undefined;

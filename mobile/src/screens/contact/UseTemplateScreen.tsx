@@ -10,6 +10,7 @@ import { Card, Section } from '../../components/Card';
 import { Row } from '../../components/Layout';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { StateView } from '../../components/StateView';
+import { useLocale } from '../../config/i18n';
 import { useAppNavigation, useRouteParams } from '../../navigation/routeTypes';
 import { useRecord } from '../../store/records';
 import { useProfile } from '../../store/session/hooks';
@@ -26,6 +27,7 @@ export function UseTemplateScreen() {
   const sender = useProfile().displayName;
   const { customerId } = useRouteParams<'UseTemplate'>();
   const customer = useRecord('customers', customerId);
+  const [locale, setLocale] = useState(useLocale());
   const [template, setTemplate] = useState<Template>();
 
   if (!customer) return <MissingRecordView collection="customers" id={customerId} />;
@@ -34,7 +36,7 @@ export function UseTemplateScreen() {
   if (!template) {
     return (
       <ScrollScreen>
-        <TemplateList onSelect={setTemplate} />
+        <TemplateList locale={locale} onChangeLocale={setLocale} onSelect={setTemplate} />
       </ScrollScreen>
     );
   }

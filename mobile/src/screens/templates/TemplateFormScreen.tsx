@@ -1,5 +1,6 @@
 import { pickChangedFields, pickSchemaFields } from '@sampan/domain/edits/pickChangedFields';
 import type { EditPayload } from '@sampan/domain/edits/edit';
+import { localeSchema } from '@sampan/domain/staff/schema';
 import {
   templateFieldsSchema,
   type Template,
@@ -25,7 +26,9 @@ function TemplateForm({ template }: { template: Template | undefined }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { engine } = useSession();
-  const blankFields = { locale: useLocale(), title: '', body: '' };
+  // A link can carry any text.
+  const locale = localeSchema.catch(useLocale()).parse(useRouteParams<'TemplateForm'>()?.locale);
+  const blankFields = { locale, title: '', body: '' };
   const { form, initialValues, isDraftRestored, clearDraft } = useDraftForm({
     draftKey: `template/${template?.id ?? 'new'}`,
     schema: templateFieldsSchema,

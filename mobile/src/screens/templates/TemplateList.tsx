@@ -1,5 +1,5 @@
+import type { Locale } from '@sampan/domain/staff/schema';
 import type { Template } from '@sampan/domain/templates/schema';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
@@ -7,21 +7,25 @@ import { PressableCard } from '../../components/Card';
 import { Column } from '../../components/Layout';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { StateView } from '../../components/StateView';
-import { useLocale } from '../../config/i18n';
 import { useTable } from '../../store/records';
 import { LANGUAGE_OPTIONS } from '../account/LanguageSwitch';
 import { ListEmptyState } from '../shared/recordStates';
 
-export function TemplateList({ onSelect }: { onSelect: (template: Template) => void }) {
+interface TemplateListProps {
+  locale: Locale;
+  onChangeLocale: (locale: Locale) => void;
+  onSelect: (template: Template) => void;
+}
+
+export function TemplateList({ locale, onChangeLocale, onSelect }: TemplateListProps) {
   const { t } = useTranslation();
-  const [locale, setLocale] = useState(useLocale());
   const templates = [...useTable('templates').values()]
     .filter((template) => template.locale === locale)
     .sort((first, second) => first.createdAt - second.createdAt);
 
   return (
     <Column gap="sm">
-      <SegmentedControl options={LANGUAGE_OPTIONS} value={locale} onChange={setLocale} />
+      <SegmentedControl options={LANGUAGE_OPTIONS} value={locale} onChange={onChangeLocale} />
       {templates.map((template) => (
         <PressableCard key={template.id} onPress={() => onSelect(template)}>
           <AppText variant="title">{template.title}</AppText>
