@@ -23,7 +23,16 @@ function listMenuItems(t: TFunction): MenuItem[] {
   return [
     { route: 'Today', label: t('today.title'), icon: 'sunny', group: 'work' },
     { route: 'Insights', label: t('insights.title'), icon: 'stats-chart', group: 'work' },
+    { route: 'Import', label: t('import.title'), icon: 'cloud-upload', group: 'work' },
     { route: 'Trash', label: t('trash.title'), icon: 'trash', group: 'work' },
+    { route: 'Sync', label: t('sync.title'), icon: 'sync', group: 'work' },
+    {
+      route: 'Staff',
+      label: t('staff.title'),
+      icon: 'id-card',
+      group: 'management',
+      minimumRole: 'manager',
+    },
     {
       route: 'HandOver',
       label: t('handOver.title'),
@@ -52,27 +61,10 @@ function listMenuItems(t: TFunction): MenuItem[] {
       group: 'management',
       minimumRole: 'manager',
     },
-    { route: 'Import', label: t('import.title'), icon: 'cloud-upload', group: 'work' },
-    { route: 'Sync', label: t('sync.title'), icon: 'sync', group: 'work' },
     {
       route: 'Categories',
       label: t('library.categories.title'),
       icon: 'pricetags',
-      group: 'management',
-      minimumRole: 'manager',
-    },
-    { route: 'ProfileEdit', label: t('account.editProfile'), icon: 'person', group: 'account' },
-    {
-      route: 'NotificationSettings',
-      label: t('notices.settings'),
-      icon: 'notifications',
-      group: 'account',
-    },
-    { route: 'ChangePassword', label: t('account.changePassword'), icon: 'key', group: 'account' },
-    {
-      route: 'Staff',
-      label: t('staff.title'),
-      icon: 'id-card',
       group: 'management',
       minimumRole: 'manager',
     },
@@ -83,6 +75,14 @@ function listMenuItems(t: TFunction): MenuItem[] {
       group: 'management',
       minimumRole: 'admin',
     },
+    { route: 'ProfileEdit', label: t('account.editProfile'), icon: 'person', group: 'account' },
+    {
+      route: 'NotificationSettings',
+      label: t('notices.settings'),
+      icon: 'notifications',
+      group: 'account',
+    },
+    { route: 'ChangePassword', label: t('account.changePassword'), icon: 'key', group: 'account' },
   ];
 }
 
