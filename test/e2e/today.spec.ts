@@ -160,6 +160,25 @@ test('Undo puts the customer back on Today', async ({ openApp }) => {
   await expect(getItems(page, 'today-call')).toHaveCount(2);
 });
 
+test('the toast after a quick log does not cross the tab bar', async ({ openApp }) => {
+  const page = await openQuickLog(openApp);
+  await page.getByLabel('Library').evaluate((tab) => {
+    const { x, y, width, height } = tab.getBoundingClientRect();
+    window.coveredFrameCount = 0;
+    const checkFrame = () => {
+      const topElement = document.elementFromPoint(x + width / 2, y + height / 2);
+      if (topElement.closest('[aria-live]')) window.coveredFrameCount += 1;
+      requestAnimationFrame(checkFrame);
+    };
+    checkFrame();
+  });
+
+  await getButton(page, 'Spoke').click();
+  await getButton(page, 'Undo').click({ trial: true });
+
+  expect(await page.evaluate(() => window.coveredFrameCount)).toBe(0);
+});
+
 test('a quick log that closes the deal offers no Undo', async ({ openApp }) => {
   const page = await openQuickLog(openApp);
 

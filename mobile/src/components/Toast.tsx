@@ -1,5 +1,5 @@
 import { useContext } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Easing, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
@@ -13,7 +13,8 @@ import { ModalsHiddenContext } from './ModalFrame';
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 8000;
 /** Clears the tab bar and a form's pinned Save button. */
-const BOTTOM_OFFSET = 72;
+const BOTTOM_BAR_HEIGHT = 62;
+const ANIMATION = { type: 'timing', duration: 200, easing: Easing.out(Easing.cubic) } as const;
 
 export interface ToastAction {
   label: string;
@@ -76,18 +77,24 @@ export function ToastHost() {
   if (useContext(ModalsHiddenContext)) return null;
   // The app's frame avoids the keyboard. The library would do so again, and on iOS only.
   return (
-    <Toast
-      avoidKeyboard={false}
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={bottom + BOTTOM_OFFSET}
-    />
+    <View style={[StyleSheet.absoluteFill, styles.area, { bottom: bottom + BOTTOM_BAR_HEIGHT }]}>
+      <Toast
+        avoidKeyboard={false}
+        animationConfig={ANIMATION}
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={spacing.sm}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // Clipped, so that a toast sliding in cannot take a tap that is meant for the bar below.
+  area: { overflow: 'hidden', pointerEvents: 'box-none' },
   toast: {
-    maxWidth: '92%',
+    alignSelf: 'stretch',
+    marginHorizontal: spacing.sm,
     justifyContent: 'flex-end',
     borderRadius: radii.row,
     borderWidth: 1,
