@@ -1,4 +1,5 @@
 import type { Customer } from '@sampan/domain/customers/schema';
+import { excludeOwner } from '@sampan/domain/edits/viewers';
 import {
   listConflictingFields,
   mergeCustomersContract,
@@ -31,7 +32,12 @@ function MergeForm({ survivor, duplicate }: { survivor: Customer; duplicate: Cus
   const confirm = useConfirm();
   const formatField = useCustomerFieldFormatter();
   const [fieldsFromDuplicate, setFieldsFromDuplicate] = useState<ChoosableField[]>([]);
-  const merged = { ...survivor, ...mergeFields(survivor, duplicate, fieldsFromDuplicate) };
+  const fields = mergeFields(survivor, duplicate, fieldsFromDuplicate);
+  const merged = {
+    ...survivor,
+    ...fields,
+    collaboratorIds: excludeOwner(fields.collaboratorIds, fields.ownerId),
+  };
 
   const chooseField = (field: ChoosableField, customer: Customer) => {
     const otherFields = fieldsFromDuplicate.filter((other) => other !== field);
