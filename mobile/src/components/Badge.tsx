@@ -14,5 +14,5 @@ export function Badge({ label, tone }: { label: string; tone: Tone }) {
 }
 
 const styles = StyleSheet.create({
-  badge: { borderRadius: radii.badge, paddingHorizontal: 7, paddingVertical: 2, maxWidth: '100%' },
+  badge: { borderRadius: radii.badge, paddingHorizontal: 7, paddingVertical: 1, maxWidth: '100%' },
 });

@@ -48,7 +48,8 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
-    paddingVertical: spacing.sm,
+    paddingTop: 6,
+    paddingBottom: spacing.sm,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.border,

@@ -2,6 +2,7 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../config/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Chip, chipRowStyle } from './Chip';
@@ -80,5 +81,6 @@ export function FilterChip<Value>({ label, options, value, onChange }: FilterChi
 }
 
 const styles = StyleSheet.create({
-  summary: { minHeight: 30 },
+  // It overlaps the blank margin of the chips' touch targets.
+  summary: { minHeight: 34, marginTop: -spacing.xs },
 });

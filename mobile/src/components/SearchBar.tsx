@@ -60,6 +60,6 @@ export function SearchBar({ query, onChangeQuery, placeholder, action }: SearchB
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  bar: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   box: { paddingLeft: spacing.md },
 });

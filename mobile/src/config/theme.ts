@@ -38,16 +38,17 @@ export const radii = { badge: 6, chip: 8, control: 12, row: 14, card: 16, sheet:
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
+/** Without line heights, a line with Chinese in it is taller than the Latin line beside it. */
 export const typography = {
-  brand: { fontSize: 24, fontWeight: '800' },
-  page: { fontSize: 20, fontWeight: '700' },
-  name: { fontSize: 18, fontWeight: '700' },
-  title: { fontSize: 16, fontWeight: '700' },
-  body: { fontSize: 15 },
-  strong: { fontSize: 15, fontWeight: '600' },
-  caption: { fontSize: 13 },
-  label: { fontSize: 13, fontWeight: '600' },
-  badge: { fontSize: 12, fontWeight: '700' },
+  brand: { fontSize: 24, lineHeight: 30, fontWeight: '800' },
+  page: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
+  name: { fontSize: 18, lineHeight: 24, fontWeight: '700' },
+  title: { fontSize: 16, lineHeight: 22, fontWeight: '700' },
+  body: { fontSize: 15, lineHeight: 21 },
+  strong: { fontSize: 15, lineHeight: 21, fontWeight: '600' },
+  caption: { fontSize: 13, lineHeight: 18 },
+  label: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
+  badge: { fontSize: 12, lineHeight: 16, fontWeight: '700' },
 } as const;
 
 export const MIN_TOUCH_SIZE = 44;

@@ -11,6 +11,7 @@ import { isManager } from '@sampan/domain/staff/policy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '../../components/AppText';
 import { Button, IconButton } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Sheet, SheetBody } from '../../components/Sheet';
@@ -53,8 +54,9 @@ function ExportModal({ list, onClose }: { list: ExportedList; onClose: () => voi
   );
 
   return (
-    <Sheet title={t('export.title')} subtitle={t('export.hint')} onClose={onClose}>
+    <Sheet title={t('export.title')} onClose={onClose}>
       <SheetBody>
+        <AppText tone="secondary">{t('export.hint')}</AppText>
         {exportList.errorMessage !== undefined && (
           <Callout tone="danger" message={exportList.errorMessage} />
         )}

@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Callout } from '../../components/Callout';
 import { Icon, type IconName } from '../../components/Icon';
-import { Row } from '../../components/Layout';
+import { layoutStyles, Row } from '../../components/Layout';
 import { useDateFormatter } from '../../config/dateFormat';
 import { colors, radii, spacing } from '../../config/theme';
 
@@ -20,7 +20,7 @@ const METHOD_ICONS: Record<Method, IconName> = {
 export function MethodLabel({ followUp: { method, outcome } }: { followUp: FollowUp }) {
   const { t } = useTranslation();
   return (
-    <Row gap="xs">
+    <Row wrap style={layoutStyles.shrink}>
       <Icon name={METHOD_ICONS[method]} tone="accent" size={14} />
       <AppText variant="label">{t(`followUps.methods.${method}`)}</AppText>
       {outcome === 'noAnswer' && <Badge label={t('followUps.outcomes.noAnswer')} tone="warning" />}

@@ -6,6 +6,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { BarChart } from '../../components/BarChart';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
@@ -34,15 +35,21 @@ function ActivityStatus({ activity, status, reload }: ReturnType<typeof useActiv
   if (status === 'loading' && !activity) return <LoadingView />;
 
   const missingText = t(status === 'offline' ? 'insights.needsConnection' : 'insights.loadFailed');
+  const message = activity
+    ? t('insights.countedAt', { time: formatDateTime(activity.countedAt) })
+    : missingText;
+  if (status !== 'offline' && status !== 'failed') {
+    return (
+      <AppText variant="caption" tone="muted">
+        {message}
+      </AppText>
+    );
+  }
   return (
     <Callout
-      tone={status === 'offline' || status === 'failed' ? 'warning' : 'muted'}
+      tone="warning"
       icon="time-outline"
-      message={
-        activity
-          ? t('insights.countedAt', { time: formatDateTime(activity.countedAt) })
-          : missingText
-      }
+      message={message}
       action={
         status === 'failed' && <Button variant="text" label={t('common.retry')} onPress={reload} />
       }

@@ -14,7 +14,7 @@ import { useCallList } from '../../store/today';
 import { RowContactButtons } from '../contact/ContactButtons';
 import { CallReasonText, ReasonTiles } from './callParts';
 
-/** Below this height, a third call would push the first list row off the screen. */
+/** Below this height, a third call or more spacing would push the first list row off the screen. */
 const TALL_WINDOW_HEIGHT = 780;
 
 export const TodayBlock = memo(function TodayBlock() {
@@ -22,11 +22,11 @@ export const TodayBlock = memo(function TodayBlock() {
   const navigation = useAppNavigation();
   const today = useToday();
   const calls = useCallList(today);
-  const shownCount = useWindowDimensions().height < TALL_WINDOW_HEIGHT ? 2 : 3;
+  const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
 
   return (
-    <View testID="today-block" style={styles.block}>
-      <Row gap="xs">
+    <View testID="today-block" style={isTall ? styles.block : styles.compactBlock}>
+      <Row style={styles.tiles}>
         <Touchable
           onPress={() => navigation.navigate('Today')}
           style={[styles.todayButton, getTintStyle('accent')]}
@@ -43,8 +43,12 @@ export const TodayBlock = memo(function TodayBlock() {
       </Row>
       {calls.length > 0 && (
         <DividedCard>
-          {calls.slice(0, shownCount).map((call) => (
-            <Row key={call.customer.id} testID="today-call" style={styles.call}>
+          {calls.slice(0, isTall ? 3 : 2).map((call) => (
+            <Row
+              key={call.customer.id}
+              testID="today-call"
+              style={isTall ? styles.call : styles.compactCall}
+            >
               <Touchable
                 onPress={() =>
                   navigation.navigate('CustomerDetail', { customerId: call.customer.id })
@@ -68,7 +72,9 @@ export const TodayBlock = memo(function TodayBlock() {
 });
 
 const styles = StyleSheet.create({
-  block: { gap: 6, paddingBottom: spacing.xs },
+  block: { gap: spacing.sm, paddingBottom: spacing.md },
+  compactBlock: { gap: 6, paddingBottom: 2 },
+  tiles: { gap: 6 },
   todayButton: {
     alignSelf: 'stretch',
     alignItems: 'center',
@@ -76,5 +82,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
   },
-  call: { paddingVertical: 2 },
+  call: { paddingVertical: 6 },
+  compactCall: { paddingVertical: spacing.xs },
 });
