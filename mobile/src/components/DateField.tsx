@@ -15,7 +15,7 @@ import { ChipGroup } from './Chip';
 import { DateTimeInput } from './DateTimeInput';
 import { DayTile } from './DayTile';
 import { Field, type FieldProps } from './Field';
-import { Column, Row } from './Layout';
+import { Column, layoutStyles, Row } from './Layout';
 import { createOptions } from './options';
 import { useToday } from './useToday';
 
@@ -32,33 +32,42 @@ interface DateFieldProps extends FieldProps {
   disabled?: boolean;
 }
 
+function DayStrip({
+  value,
+  onChange,
+  dayOffsets,
+}: Pick<DateFieldProps, 'value' | 'onChange' | 'dayOffsets'>) {
+  const today = useToday();
+  if (!dayOffsets) return null;
+  const dates = dayOffsets.map((offset) => addCalendarDays(today, offset));
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.strip}
+    >
+      {dates.map((date) => (
+        <Column key={date} style={styles.tile}>
+          <DayTile
+            date={date}
+            isToday={date === today}
+            isSelected={date === value}
+            onPress={() => onChange(date)}
+          />
+        </Column>
+      ))}
+    </ScrollView>
+  );
+}
+
 export function DateField(props: DateFieldProps) {
   const { value, onChange, onClear, dayOffsets, disabled, ...fieldProps } = props;
   const { t } = useTranslation();
-  const today = useToday();
-  const dates = dayOffsets?.map((offset) => addCalendarDays(today, offset));
 
   return (
     <Field {...fieldProps}>
-      {dates && !disabled && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.strip}
-        >
-          {dates.map((date) => (
-            <Column key={date} style={styles.tile}>
-              <DayTile
-                date={date}
-                isToday={date === today}
-                isSelected={date === value}
-                onPress={() => onChange(date)}
-              />
-            </Column>
-          ))}
-        </ScrollView>
-      )}
+      {!disabled && <DayStrip value={value} onChange={onChange} dayOffsets={dayOffsets} />}
       <Row>
         <Column fill>
           <DateTimeInput
@@ -85,51 +94,49 @@ export function DateField(props: DateFieldProps) {
 interface InstantFieldProps extends FieldProps, Pick<DateFieldProps, 'dayOffsets'> {
   value: number;
   onChange: (instant: number) => void;
-  /** Without it only the date is offered, and the time of day is kept. */
+  /** The time input's accessible name. Without it only the date is offered, and the time is kept. */
   timeLabel?: string;
   offersCommonTimes?: boolean;
 }
 
 /** Edits an instant as a Hong Kong date and time. */
 export function InstantField(props: InstantFieldProps) {
-  const { value, onChange, timeLabel, offersCommonTimes, error, ...dateFieldProps } = props;
+  const { label, value, onChange, dayOffsets, timeLabel, offersCommonTimes, ...fieldProps } = props;
   const { t } = useTranslation();
   const [date, time] = [toCalendarDate(value), toClockTime(value)];
+  const changeDate = (newDate: CalendarDate) => onChange(toInstant(newDate, time));
   const changeTime = (newTime: ClockTime) => onChange(toInstant(date, newTime));
+  const hasTime = timeLabel !== undefined;
+  const showsTimeZone = hasTime && !isDeviceOnHongKongTime();
 
   return (
-    <Column>
-      <DateField
-        {...dateFieldProps}
-        value={date}
-        onChange={(newDate) => onChange(toInstant(newDate, time))}
-        error={timeLabel === undefined ? error : undefined}
-      />
-      {timeLabel !== undefined && (
-        <Field
-          label={
-            isDeviceOnHongKongTime()
-              ? timeLabel
-              : t('common.dates.timeInHongKong', { label: timeLabel })
-          }
-          error={error}
-        >
-          {offersCommonTimes && (
-            <ChipGroup
-              label={t('common.choose')}
-              options={createOptions(COMMON_TIMES, String)}
-              value={time}
-              onChange={changeTime}
-            />
-          )}
-          <DateTimeInput mode="time" label={timeLabel} value={time} onChange={changeTime} />
-        </Field>
+    <Field
+      {...fieldProps}
+      label={showsTimeZone ? t('common.dates.timeInHongKong', { label }) : label}
+    >
+      <DayStrip value={date} onChange={changeDate} dayOffsets={dayOffsets} />
+      {hasTime && offersCommonTimes && (
+        <ChipGroup
+          label={t('common.choose')}
+          options={createOptions(COMMON_TIMES, String)}
+          value={time}
+          onChange={changeTime}
+        />
       )}
-    </Column>
+      <Row wrap style={styles.inputs}>
+        <Column style={layoutStyles.grow}>
+          <DateTimeInput mode="date" label={label} value={date} onChange={changeDate} />
+        </Column>
+        {hasTime && (
+          <DateTimeInput mode="time" label={timeLabel} value={time} onChange={changeTime} />
+        )}
+      </Row>
+    </Field>
   );
 }
 
 const styles = StyleSheet.create({
   strip: { gap: 6, paddingBottom: 4 },
   tile: { minWidth: 52 },
+  inputs: { gap: 6 },
 });

@@ -9,18 +9,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { useDateFormatter } from '../config/dateFormat';
 import { useLocale } from '../config/i18n';
 import { Button } from './Button';
-import type { DateTimeInputProps } from './dateTimeInputProps';
 import { FieldButton } from './Field';
 import { Sheet, SheetBody } from './Sheet';
+import { useDateTimeDisplay, type DateTimeInputProps } from './useDateTimeDisplay';
 
 /** Opens the platform's date or time picker, in Hong Kong time. */
 export function DateTimeInput({ label, mode, value, onChange, disabled }: DateTimeInputProps) {
   const { t } = useTranslation();
   const locale = useLocale();
-  const { formatDate } = useDateFormatter();
+  const display = useDateTimeDisplay({ mode, value });
   const [sheetValue, setSheetValue] = useState<Date | null>(null);
   const isDate = mode === 'date';
 
@@ -44,17 +43,9 @@ export function DateTimeInput({ label, mode, value, onChange, disabled }: DateTi
     });
   };
 
-  const text = value && isDate ? formatDate(value, 'withWeekday') : value;
   return (
     <>
-      <FieldButton
-        label={label}
-        text={text ?? t('common.dates.pickDate')}
-        isPlaceholder={value === null}
-        icon={isDate ? 'calendar-outline' : 'time-outline'}
-        disabled={disabled}
-        onPress={openPicker}
-      />
+      <FieldButton label={label} {...display} disabled={disabled} onPress={openPicker} />
       {sheetValue && (
         <Sheet title={label} onClose={() => setSheetValue(null)}>
           <SheetBody

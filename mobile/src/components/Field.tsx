@@ -1,10 +1,10 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { colors, MIN_TOUCH_SIZE, radii, spacing, tones } from '../config/theme';
+import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../config/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Column, layoutStyles } from './Layout';
+import { Column, layoutStyles, Row } from './Layout';
 import { Touchable } from './Touchable';
 import { useErrorAnnouncement } from './useErrorAnnouncement';
 
@@ -37,29 +37,43 @@ export function Field({ label, hint, error, children }: PropsWithChildren<FieldP
   );
 }
 
-interface FieldButtonProps {
-  label: string;
+interface FieldValueProps {
   text: string;
   isPlaceholder?: boolean;
   icon?: IconName;
+}
+
+export function FieldValue({ text, isPlaceholder, icon = 'chevron-down' }: FieldValueProps) {
+  return (
+    <Row style={fieldStyles.value}>
+      <AppText
+        tone={isPlaceholder ? 'muted' : 'primary'}
+        numberOfLines={3}
+        style={[fieldStyles.text, layoutStyles.grow]}
+      >
+        {text}
+      </AppText>
+      <Icon name={icon} tone="muted" size={18} />
+    </Row>
+  );
+}
+
+interface FieldButtonProps extends FieldValueProps {
+  label: string;
   disabled?: boolean;
   onPress: () => void;
 }
 
 /** Looks like an input, and opens a picker. */
-export function FieldButton(props: FieldButtonProps) {
-  const { label, text, isPlaceholder, icon = 'chevron-down', disabled, onPress } = props;
+export function FieldButton({ label, disabled, onPress, ...valueProps }: FieldButtonProps) {
   return (
     <Touchable
-      aria-label={`${label}: ${text}`}
+      aria-label={`${label}: ${valueProps.text}`}
       disabled={disabled}
       onPress={onPress}
-      style={[fieldStyles.box, fieldStyles.button]}
+      style={fieldStyles.box}
     >
-      <AppText tone={isPlaceholder ? 'muted' : 'primary'} style={layoutStyles.fill}>
-        {text}
-      </AppText>
-      <Icon name={icon} tone="muted" size={18} />
+      <FieldValue {...valueProps} />
     </Touchable>
   );
 }
@@ -72,22 +86,7 @@ export const fieldStyles = StyleSheet.create({
     borderColor: colors.inputBorder,
     backgroundColor: colors.inset,
   },
-  invalid: { borderColor: tones.danger },
   // Mobile Safari zooms the page when a focused input is smaller than 16 px.
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.control,
-    fontSize: 16,
-    color: tones.primary,
-  },
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-  },
+  text: { fontSize: 16 },
+  value: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
 });

@@ -6,6 +6,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { colors, MIN_TOUCH_SIZE, radii, spacing, tones } from '../config/theme';
 import { Button } from './Button';
 import { Field, FieldButton, fieldStyles, type FieldProps } from './Field';
+import { Icon } from './Icon';
 import type { Option } from './options';
 import { Sheet, SheetBody } from './Sheet';
 
@@ -32,7 +33,7 @@ export function PickerField<Value extends string>(props: PickerFieldProps<Value>
       onValueChange={(selected) => onChange(selected)}
       dropdownIconColor={tones.muted}
       itemStyle={styles.wheelItem}
-      style={!isWheel && styles.dropdown}
+      style={!isWheel && [fieldStyles.text, styles.dropdown]}
     >
       {options.map((option) => (
         <Picker.Item key={option.value} label={option.label} value={option.value} />
@@ -49,7 +50,14 @@ export function PickerField<Value extends string>(props: PickerFieldProps<Value>
           onPress={() => setIsSheetOpen(true)}
         />
       ) : (
-        <View style={[fieldStyles.box, styles.box]}>{picker}</View>
+        <View style={[fieldStyles.box, styles.box]}>
+          {picker}
+          {Platform.OS === 'web' && (
+            <View style={styles.chevron}>
+              <Icon name="chevron-down" tone="muted" size={18} />
+            </View>
+          )}
+        </View>
       )}
       {isSheetOpen && (
         <Sheet title={props.label} onClose={closeSheet}>
@@ -63,14 +71,23 @@ export function PickerField<Value extends string>(props: PickerFieldProps<Value>
 }
 
 const styles = StyleSheet.create({
-  box: { paddingHorizontal: spacing.sm },
+  box: { justifyContent: 'center', paddingHorizontal: Platform.select({ android: spacing.sm }) },
+  chevron: { position: 'absolute', right: spacing.md, pointerEvents: 'none' },
   dropdown: {
     minHeight: MIN_TOUCH_SIZE,
     borderWidth: 0,
     borderRadius: radii.control,
-    fontSize: 16,
     color: tones.primary,
     backgroundColor: colors.inset,
+    ...Platform.select({
+      web: {
+        appearance: 'none',
+        paddingLeft: spacing.md,
+        paddingRight: 2 * spacing.lg,
+        fontFamily: 'System',
+        textOverflow: 'ellipsis',
+      },
+    }),
   },
   wheelItem: { color: tones.primary },
 });

@@ -2,14 +2,13 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 
-import { spacing, tones } from '../config/theme';
+import { spacing } from '../config/theme';
 import { IconButton } from './Button';
-import { fieldStyles } from './Field';
-import { Icon } from './Icon';
-import { Row } from './Layout';
+import { Column, Row } from './Layout';
+import { TextBox } from './TextBox';
 
 interface SearchBarProps {
-  /** Only a change to the empty string reaches the input, which is uncontrolled like `TextField`. */
+  /** Only a change to the empty string reaches the input, which is uncontrolled. */
   query: string;
   onChangeQuery: (query: string) => void;
   placeholder?: string;
@@ -29,31 +28,30 @@ export function SearchBar({ query, onChangeQuery, placeholder, action }: SearchB
 
   return (
     <Row style={styles.bar}>
-      <Row fill gap="none" style={[fieldStyles.box, styles.box]}>
-        <Icon name="search" tone="muted" size={18} />
-        <TextInput
+      <Column fill>
+        <TextBox
           ref={inputRef}
+          icon="search"
           aria-label={t('common.search')}
           placeholder={placeholder ?? t('common.search')}
-          placeholderTextColor={tones.muted}
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"
-          keyboardAppearance="dark"
           onChangeText={(text) => {
             typedTextRef.current = text;
             onChangeQuery(text);
           }}
-          style={fieldStyles.input}
+          accessory={
+            query !== '' && (
+              <IconButton
+                icon="close-circle"
+                label={t('common.clearSearch')}
+                onPress={() => onChangeQuery('')}
+              />
+            )
+          }
         />
-        {query !== '' && (
-          <IconButton
-            icon="close-circle"
-            label={t('common.clearSearch')}
-            onPress={() => onChangeQuery('')}
-          />
-        )}
-      </Row>
+      </Column>
       {action}
     </Row>
   );
@@ -61,5 +59,4 @@ export function SearchBar({ query, onChangeQuery, placeholder, action }: SearchB
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xs },
-  box: { paddingLeft: spacing.md },
 });
