@@ -54,6 +54,28 @@ export function Button(props: ButtonProps) {
   );
 }
 
+type StackedButtonProps = Pick<ButtonProps, 'label' | 'onPress' | 'accessibleName' | 'variant'> & {
+  icon: IconName;
+};
+
+/** An icon above a short label. Up to four share a row in equal parts. */
+export function StackedButton(props: StackedButtonProps) {
+  const { label, accessibleName, variant = 'primary', icon } = props;
+  const { tone, style } = VARIANTS[variant];
+  return (
+    <Touchable
+      aria-label={accessibleName ?? label}
+      onPress={() => props.onPress()}
+      style={[styles.stacked, style]}
+    >
+      <Icon name={icon} tone={tone} />
+      <AppText variant="badge" tone={tone} style={styles.stackedLabel}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
 type IconButtonProps = Pick<ButtonProps, 'label' | 'onPress' | 'variant' | 'disabled'> & {
   icon: IconName;
 };
@@ -82,4 +104,15 @@ const styles = StyleSheet.create({
   },
   fill: { flexGrow: 1, flexShrink: 1 },
   label: { flexShrink: 1, textAlign: 'center' },
+  stacked: {
+    flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'flex-start',
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: 2,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+  },
+  stackedLabel: { fontWeight: '600', textAlign: 'center' },
 });

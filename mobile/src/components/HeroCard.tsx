@@ -1,7 +1,7 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii } from '../config/theme';
+import { colors, radii, spacing } from '../config/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Column, Row } from './Layout';
@@ -12,19 +12,23 @@ function getInitials(name: string): string {
   return initials.join('').toUpperCase();
 }
 
-type HeroCardProps = PropsWithChildren<{ title: string; subtitles?: (string | null)[] }>;
+type HeroCardProps = PropsWithChildren<{
+  title: string;
+  subtitles?: (string | null)[];
+  action?: ReactNode;
+}>;
 
-/** Heads a detail screen. `children` are badges. */
-export function HeroCard({ title, subtitles = [], children }: HeroCardProps) {
+/** Heads a detail screen. `children` are badges, and `action` ends their row. */
+export function HeroCard({ title, subtitles = [], action, children }: HeroCardProps) {
   return (
     <Card>
-      <Row gap="md">
+      <Row gap="md" style={styles.heading}>
         <View aria-hidden style={styles.initials}>
           <AppText variant="name" allowFontScaling={false}>
             {getInitials(title)}
           </AppText>
         </View>
-        <Column fill gap="none">
+        <Column fill gap="none" style={styles.titles}>
           <AppText selectable role="heading" aria-level={2} variant="name">
             {title}
           </AppText>
@@ -35,12 +39,23 @@ export function HeroCard({ title, subtitles = [], children }: HeroCardProps) {
           ))}
         </Column>
       </Row>
-      {children && <Row wrap>{children}</Row>}
+      {children && (
+        <Row>
+          <Row wrap fill>
+            {children}
+          </Row>
+          {action && <View style={styles.action}>{action}</View>}
+        </Row>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  heading: { alignItems: 'flex-start' },
+  titles: { alignSelf: 'center' },
+  // The touch target extends into the card's padding.
+  action: { margin: -spacing.md, marginLeft: 0 },
   initials: {
     width: 48,
     height: 48,

@@ -6,7 +6,7 @@ import {
 import type { Customer } from '@sampan/domain/customers/schema';
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconButton, type ButtonVariant } from '../../components/Button';
+import { IconButton, StackedButton, type ButtonVariant } from '../../components/Button';
 import type { IconName } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { useContactCustomer } from './useContactCustomer';
@@ -58,9 +58,9 @@ export function DetailContactButtons({ customer }: { customer: Customer }) {
   const buttons = useContactButtons(customer, CONTACT_CHANNELS);
   if (buttons.length === 0) return null;
   return (
-    <Row wrap>
+    <Row>
       {buttons.map((button) => (
-        <Button key={button.icon} fill {...button} />
+        <StackedButton key={button.icon} {...button} />
       ))}
     </Row>
   );

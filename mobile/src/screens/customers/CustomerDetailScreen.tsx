@@ -3,13 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { HeroCard } from '../../components/HeroCard';
-import { Column, Row } from '../../components/Layout';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { useAppNavigation, useRouteParams } from '../../navigation/routeTypes';
 import { useResolvedCustomer } from '../../store/useResolvedCustomer';
 import { useActor } from '../../store/session/hooks';
-import { DetailContactButtons } from '../contact/ContactButtons';
-import { MessageButtons } from '../contact/MessageButtons';
 import { FollowUpTimeline } from '../follow-ups/FollowUpTimeline';
 import { UpcomingEntries } from '../schedule/UpcomingEntries';
 import { CustomerServices } from '../services/CustomerServices';
@@ -21,6 +18,7 @@ import {
   UnsentEditBadge,
 } from '../shared/recordMarks';
 import { MissingRecordView } from '../shared/recordStates';
+import { CustomerActions } from './CustomerActions';
 import { CustomerDetails } from './CustomerDetails';
 import { DeleteCustomerButton } from './DeleteCustomerButton';
 import { OwnershipHistory } from './OwnershipHistory';
@@ -36,30 +34,24 @@ export function CustomerDetailScreen() {
 
   return (
     <ScrollScreen>
-      <HeroCard title={customer.name} subtitles={[customer.otherName, customer.company]}>
+      <HeroCard
+        title={customer.name}
+        subtitles={[customer.otherName, customer.company]}
+        action={
+          <Button
+            icon="create-outline"
+            variant="text"
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('CustomerEdit', { customerId })}
+          />
+        }
+      >
         <LevelBadge level={customer.level} />
         <StageBadge stage={customer.stage} />
         {customer.noMarketingAt !== null && <NoMarketingBadge />}
         <UnsentEditBadge collection="customers" id={customerId} />
       </HeroCard>
-      <Column gap="sm">
-        <DetailContactButtons customer={customer} />
-        <Row wrap>
-          <Button
-            fill
-            icon="add"
-            label={t('followUps.add')}
-            onPress={() => navigation.navigate('FollowUpCreate', { customerId })}
-          />
-          <Button
-            variant="secondary"
-            icon="create-outline"
-            label={t('common.edit')}
-            onPress={() => navigation.navigate('CustomerEdit', { customerId })}
-          />
-        </Row>
-        <MessageButtons customer={customer} />
-      </Column>
+      <CustomerActions customer={customer} />
       <FollowUpTimeline customer={customer} />
       <CustomerDetails customer={customer} />
       <UpcomingEntries customerId={customerId} />
