@@ -1,6 +1,6 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { tones, typography, type Tone } from '../config/theme';
+import { MAX_FONT_SCALE, tones, typography, type Tone } from '../config/theme';
 import { createStyleMap } from './styleMap';
 
 export interface AppTextProps extends TextProps {
@@ -9,7 +9,13 @@ export interface AppTextProps extends TextProps {
 }
 
 export function AppText({ variant = 'body', tone = 'primary', style, ...props }: AppTextProps) {
-  return <Text {...props} style={[variantStyles[variant], toneStyles[tone], style]} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+      style={[variantStyles[variant], toneStyles[tone], style]}
+    />
+  );
 }
 
 const variantStyles = StyleSheet.create(typography);

@@ -1,12 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getTintStyle, radii, type Tone } from '../config/theme';
+import { getTintStyle, MAX_COMPACT_FONT_SCALE, radii, type Tone } from '../config/theme';
 import { AppText } from './AppText';
 
 export function Badge({ label, tone }: { label: string; tone: Tone }) {
   return (
     <View style={[styles.badge, getTintStyle(tone)]}>
-      <AppText variant="badge" tone={tone} numberOfLines={1}>
+      <AppText
+        variant="badge"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {label}
       </AppText>
     </View>

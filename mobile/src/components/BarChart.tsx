@@ -27,8 +27,8 @@ export function BarChart({ bars, maxValue }: { bars: readonly Bar[]; maxValue?: 
           onPress={onPress}
           style={styles.row}
         >
-          <Row>
-            <AppText variant="label" tone="secondary" style={layoutStyles.fill}>
+          <Row wrap style={styles.texts}>
+            <AppText variant="label" tone="secondary" style={layoutStyles.grow}>
               {label}
             </AppText>
             <AppText variant="label" tone={tone}>
@@ -51,7 +51,8 @@ export function BarChart({ bars, maxValue }: { bars: readonly Bar[]; maxValue?: 
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: spacing.sm },
-  row: { gap: spacing.xs },
+  row: { gap: spacing.xs, paddingVertical: 6 },
+  texts: { rowGap: 0 },
   track: { borderRadius: 5, backgroundColor: colors.inset },
   bar: { height: 10, borderRadius: 5 },
 });

@@ -1,6 +1,14 @@
 import { ActivityIndicator, StyleSheet, type ViewStyle } from 'react-native';
 
-import { colors, getTintStyle, radii, spacing, tones, type Tone } from '../config/theme';
+import {
+  colors,
+  getTintStyle,
+  MAX_COMPACT_FONT_SCALE,
+  radii,
+  spacing,
+  tones,
+  type Tone,
+} from '../config/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -69,7 +77,12 @@ export function StackedButton(props: StackedButtonProps) {
       style={[styles.stacked, style]}
     >
       <Icon name={icon} tone={tone} />
-      <AppText variant="badge" tone={tone} style={styles.stackedLabel}>
+      <AppText
+        variant="badge"
+        tone={tone}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.stackedLabel}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -19,17 +19,25 @@ export function Callout({ message, tone = 'info', icon, action }: CalloutProps) 
   useErrorAnnouncement(tone === 'danger' ? message : undefined);
   const defaultIcon = tone === 'info' ? 'information-circle-outline' : 'alert-circle-outline';
   return (
-    <Row role={tone === 'danger' ? 'alert' : undefined} style={[styles.strip, getTintStyle(tone)]}>
-      <Icon name={icon ?? defaultIcon} tone={tone} size={16} />
-      <AppText variant="label" tone={tone} style={[layoutStyles.fill, styles.message]}>
-        {message}
-      </AppText>
+    <Row
+      wrap
+      gap="none"
+      role={tone === 'danger' ? 'alert' : undefined}
+      style={[styles.strip, getTintStyle(tone)]}
+    >
+      <Row style={[layoutStyles.grow, styles.message]}>
+        <Icon name={icon ?? defaultIcon} tone={tone} size={16} />
+        <AppText variant="label" tone={tone} style={layoutStyles.shrink}>
+          {message}
+        </AppText>
+      </Row>
       {action}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { borderRadius: radii.chip, paddingHorizontal: spacing.sm + 2 },
-  message: { paddingVertical: spacing.sm },
+  strip: { justifyContent: 'flex-end', borderRadius: radii.chip },
+  // An action that needs more than the remaining width moves below the message.
+  message: { flexBasis: '62%', paddingHorizontal: spacing.sm + 2, paddingVertical: spacing.sm },
 });

@@ -42,8 +42,8 @@ type SectionProps = PropsWithChildren<{ title: string; action?: ReactNode }>;
 export function Section({ title, action, children }: SectionProps) {
   return (
     <Column gap={action ? 'none' : 'sm'}>
-      <Row>
-        <AppText role="heading" aria-level={2} variant="title" style={layoutStyles.fill}>
+      <Row wrap gap="none">
+        <AppText role="heading" aria-level={2} variant="title" style={layoutStyles.grow}>
           {title}
         </AppText>
         {action}

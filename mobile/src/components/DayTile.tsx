@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useDateFormatter } from '../config/dateFormat';
-import { colors, radii, spacing, tones } from '../config/theme';
+import { colors, MAX_COMPACT_FONT_SCALE, radii, spacing, tones } from '../config/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -32,11 +32,11 @@ export function DayTile({ date, isToday, isSelected, markerLabel, onPress }: Day
       <AppText
         variant="badge"
         tone={isSelected ? 'primary' : captionTone}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >
         {isToday ? t('common.dates.today') : formatDate(date, 'weekday')}
       </AppText>
-      <AppText variant="title" maxFontSizeMultiplier={1.4}>
+      <AppText variant="title" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {formatDate(date, 'day')}
       </AppText>
       {markerLabel !== undefined && <View style={styles.marker} />}

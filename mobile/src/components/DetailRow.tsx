@@ -3,16 +3,17 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../config/theme';
 import { AppText } from './AppText';
-import { Row } from './Layout';
+import { layoutStyles, Row } from './Layout';
 
+/** A value that does not fit beside its label moves below it. */
 export function DetailRow({ label, value }: { label: string; value: ReactNode }) {
   return (
-    <Row gap="lg" style={styles.row}>
-      <AppText tone="muted" style={styles.label}>
+    <Row wrap gap="none" style={styles.row}>
+      <AppText tone="muted" style={layoutStyles.grow}>
         {label}
       </AppText>
       {typeof value === 'string' ? (
-        <AppText selectable variant="strong" style={styles.value}>
+        <AppText selectable variant="strong" style={layoutStyles.shrink}>
           {value}
         </AppText>
       ) : (
@@ -23,7 +24,5 @@ export function DetailRow({ label, value }: { label: string; value: ReactNode })
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.md, alignItems: 'flex-start', justifyContent: 'space-between' },
-  label: { flexShrink: 0, maxWidth: '45%' },
-  value: { flex: 1, minWidth: 0, textAlign: 'right' },
+  row: { paddingVertical: spacing.md, columnGap: spacing.lg },
 });

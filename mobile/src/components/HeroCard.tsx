@@ -5,6 +5,7 @@ import { colors, radii, spacing } from '../config/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Column, Row } from './Layout';
+import { useHasLargeText } from './useHasLargeText';
 
 /** The first character of the first two words, which for a Chinese name is the surname. */
 function getInitials(name: string): string {
@@ -20,14 +21,17 @@ type HeroCardProps = PropsWithChildren<{
 
 /** Heads a detail screen. `children` are badges, and `action` ends their row. */
 export function HeroCard({ title, subtitles = [], action, children }: HeroCardProps) {
+  const hasLargeText = useHasLargeText();
   return (
     <Card>
       <Row gap="md" style={styles.heading}>
-        <View aria-hidden style={styles.initials}>
-          <AppText variant="name" allowFontScaling={false}>
-            {getInitials(title)}
-          </AppText>
-        </View>
+        {!hasLargeText && (
+          <View aria-hidden style={styles.initials}>
+            <AppText variant="name" allowFontScaling={false}>
+              {getInitials(title)}
+            </AppText>
+          </View>
+        )}
         <Column fill gap="none" style={styles.titles}>
           <AppText selectable role="heading" aria-level={2} variant="name">
             {title}

@@ -1,3 +1,4 @@
+import { MAX_COMPACT_FONT_SCALE } from '../config/theme';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { layoutStyles, Row } from './Layout';
@@ -16,6 +17,7 @@ export function PeriodStepper({ title, previousLabel, nextLabel, onStep }: Perio
       <AppText
         aria-live="polite"
         variant="strong"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={[layoutStyles.fill, layoutStyles.centeredText]}
       >
         {title}

@@ -2,7 +2,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 
-import { spacing } from '../config/theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../config/theme';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
 import { TextBox } from './TextBox';
@@ -37,6 +37,7 @@ export function SearchBar({ query, onChangeQuery, placeholder, action }: SearchB
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           onChangeText={(text) => {
             typedTextRef.current = text;
             onChangeQuery(text);

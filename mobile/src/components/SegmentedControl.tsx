@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing } from '../config/theme';
+import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../config/theme';
 import { AppText } from './AppText';
 import { layoutStyles } from './Layout';
 import type { Option } from './options';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 interface SegmentedControlProps<Value> {
   options: readonly Option<Value>[];
@@ -17,6 +18,7 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
+  const hasLargeText = useHasLargeText();
   return (
     <View role="radiogroup" style={styles.track}>
       {options.map((option) => {
@@ -27,7 +29,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[hasLargeText ? layoutStyles.grow : layoutStyles.fill, styles.target]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
@@ -48,16 +50,17 @@ export function SegmentedControl<Value>({
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  target: { flexGrow: 1, flexShrink: 1, padding: 3 },
+  target: { minWidth: MIN_TOUCH_SIZE, padding: 3, borderRadius: radii.control },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.control - 3,
   },
   selected: { backgroundColor: colors.primaryFill },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, radii, spacing } from '../config/theme';
+import { colors, MAX_COMPACT_FONT_SCALE, radii, spacing } from '../config/theme';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { ConfirmDialog, ConfirmProvider, getDiscardConfirmation } from './ConfirmProvider';
@@ -39,11 +39,22 @@ export function Sheet(props: SheetProps) {
       >
         <Row style={styles.header}>
           <Column fill gap="none">
-            <AppText role="heading" aria-level={2} variant="name" numberOfLines={2}>
+            <AppText
+              role="heading"
+              aria-level={2}
+              variant="name"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {title}
             </AppText>
             {subtitle !== undefined && (
-              <AppText variant="caption" tone="muted">
+              <AppText
+                variant="caption"
+                tone="muted"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              >
                 {subtitle}
               </AppText>
             )}

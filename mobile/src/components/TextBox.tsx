@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { colors, MIN_TOUCH_SIZE, spacing, tones } from '../config/theme';
+import { colors, MAX_FONT_SCALE, MIN_TOUCH_SIZE, spacing, tones } from '../config/theme';
 import { fieldStyles } from './Field';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
@@ -35,6 +35,7 @@ export function TextBox({ icon, accessory, isInvalid, defaultValue, ...inputProp
         keyboardAppearance="dark"
         placeholderTextColor={tones.muted}
         autoComplete="off"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);

@@ -1,6 +1,13 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, getTintStyle, radii, spacing, type Tone } from '../config/theme';
+import {
+  colors,
+  getTintStyle,
+  MAX_COMPACT_FONT_SCALE,
+  radii,
+  spacing,
+  type Tone,
+} from '../config/theme';
 import { AppText } from './AppText';
 import { layoutStyles } from './Layout';
 import { Touchable } from './Touchable';
@@ -19,10 +26,15 @@ export function Tile({ figure, caption, tone, isSelected, onPress }: TileProps) 
       onPress={onPress}
       style={[styles.tile, getTintStyle(tone), !isSelected && styles.unselected]}
     >
-      <AppText variant="page" tone={tone}>
+      <AppText variant="page" tone={tone} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {figure}
       </AppText>
-      <AppText variant="badge" tone={isSelected ? tone : 'muted'} style={layoutStyles.centeredText}>
+      <AppText
+        variant="badge"
+        tone={isSelected ? tone : 'muted'}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={layoutStyles.centeredText}
+      >
         {caption}
       </AppText>
     </Touchable>

@@ -51,5 +51,10 @@ export const typography = {
   badge: { fontSize: 12, lineHeight: 16, fontWeight: '700' },
 } as const;
 
+/** Text follows the phone's font size up to this multiple. */
+export const MAX_FONT_SCALE = 2;
+/** The limit for text that is pinned to the screen or cannot wrap, as in badges and tiles. */
+export const MAX_COMPACT_FONT_SCALE = 1.25;
+
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 600;

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { IconButton } from '../components/Button';
 import { Column, Row } from '../components/Layout';
-import { colors, spacing } from '../config/theme';
+import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '../config/theme';
 import { BellButton } from '../screens/notices/BellButton';
 import { SyncBanner } from '../screens/sync/SyncBanner';
 import { useActor } from '../store/session/hooks';
@@ -31,10 +31,21 @@ export function AppHeader({ title, onBack }: AppHeaderProps) {
           <IconButton icon="menu" label={t('common.menu')} onPress={() => setIsDrawerOpen(true)} />
         )}
         <Column fill gap="none" style={styles.titles}>
-          <AppText role="heading" variant="title" numberOfLines={1}>
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {title}
           </AppText>
-          <AppText variant="badge" tone="accent" numberOfLines={1} style={styles.role}>
+          <AppText
+            variant="badge"
+            tone="accent"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.role}
+          >
             {t(`common.roles.${role}`)}
           </AppText>
         </Column>

@@ -35,7 +35,7 @@ function QuickLogForm({ quickLog, customer }: { quickLog: QuickLog; customer: Cu
   const footer = (
     <>
       {save.errorMessage !== undefined && <Callout tone="danger" message={save.errorMessage} />}
-      <Row>
+      <Row wrap>
         <Button
           fill
           variant="secondary"

@@ -60,7 +60,7 @@ export function UseTemplateScreen() {
   ));
 
   return (
-    <ScrollScreen footer={<Row>{channelButtons}</Row>}>
+    <ScrollScreen footer={<Row wrap>{channelButtons}</Row>}>
       <Section title={t('templates.preview')}>
         <Card>
           <AppText variant="strong">{message.subject}</AppText>

@@ -104,6 +104,7 @@ export function FollowUpDetailScreen() {
           />
           {canCorrectFollowUp(actor, followUp) && (
             <Button
+              fill
               variant="secondary"
               icon="create-outline"
               label={t('common.edit')}

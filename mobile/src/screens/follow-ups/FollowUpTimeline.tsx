@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { cardStyles, DividedCard, EmptyCard, Section } from '../../components/Card';
-import { Row } from '../../components/Layout';
+import { layoutStyles, Row } from '../../components/Layout';
 import { Touchable } from '../../components/Touchable';
 import { useDateFormatter } from '../../config/dateFormat';
 import { useAppNavigation } from '../../navigation/routeTypes';
@@ -38,7 +38,7 @@ function TimelineEntry({ followUp, isLatest }: { followUp: FollowUp; isLatest: b
         <UnsentEditBadge collection="followUps" id={id} />
       </Row>
       <Row wrap style={styles.byline}>
-        <AppText variant="caption" tone="muted">
+        <AppText variant="caption" tone="muted" numberOfLines={1} style={layoutStyles.shrink}>
           {getStaffName(followUp.staffId)}
         </AppText>
         <AppText variant="caption" tone="muted">

@@ -85,7 +85,7 @@ function PreviewActions({
   return (
     <>
       {hasStarted && <Callout message={t('import.resumeHint')} />}
-      <Row>
+      <Row wrap>
         <Button
           variant="secondary"
           icon="chevron-back"

@@ -10,7 +10,7 @@ import { Callout } from '../../components/Callout';
 import { cardStyles } from '../../components/Card';
 import { Column, layoutStyles, Row } from '../../components/Layout';
 import { RecordList } from '../../components/RecordList';
-import { getTintStyle, spacing, type Tone } from '../../config/theme';
+import { getTintStyle, MAX_COMPACT_FONT_SCALE, spacing, type Tone } from '../../config/theme';
 
 function CountTile({ label, count, tone }: { label: string; count: number; tone: Tone }) {
   const { t } = useTranslation();
@@ -22,10 +22,15 @@ function CountTile({ label, count, tone }: { label: string; count: number; tone:
       aria-label={t('common.labelledValue', { label, value })}
       style={[cardStyles.surface, styles.tile, { borderColor: getTintStyle(tone).borderColor }]}
     >
-      <AppText variant="page" tone={tone}>
+      <AppText variant="page" tone={tone} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {value}
       </AppText>
-      <AppText variant="caption" tone="muted" style={layoutStyles.centeredText}>
+      <AppText
+        variant="caption"
+        tone="muted"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={layoutStyles.centeredText}
+      >
         {label}
       </AppText>
     </View>

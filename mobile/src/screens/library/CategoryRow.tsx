@@ -1,11 +1,12 @@
 import type { Category } from '@sampan/domain/library/schema';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/Button';
 import { cardStyles } from '../../components/Card';
-import { Column, Row } from '../../components/Layout';
+import { Column, layoutStyles, Row } from '../../components/Layout';
 import { useLibraryItems } from '../../store/library';
 import { CategoryNameModal } from './CategoryNameModal';
 import { DeleteCategoryModal } from './DeleteCategoryModal';
@@ -25,8 +26,8 @@ export function CategoryRow({ category, canMoveUp, canMoveDown, onMove }: Catego
   const closeModal = () => setOpenModal(null);
 
   return (
-    <Row testID="category-row" style={cardStyles.dividedItem}>
-      <Column fill gap="none">
+    <Row wrap testID="category-row" style={[cardStyles.dividedItem, styles.row]}>
+      <Column gap="none" style={layoutStyles.grow}>
         <AppText variant="strong">{name}</AppText>
         <AppText variant="caption" tone="muted">
           {t(`library.${kind}.count`, { count: itemCount })}
@@ -63,3 +64,7 @@ export function CategoryRow({ category, canMoveUp, canMoveDown, onMove }: Catego
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'flex-end', rowGap: 0 },
+});

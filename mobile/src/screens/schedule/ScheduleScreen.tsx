@@ -5,7 +5,7 @@ import { getStartOfDay, type CalendarDate } from '@sampan/domain/time/hongKongTi
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, Row } from '../../components/Layout';
+import { Column, layoutStyles, Row } from '../../components/Layout';
 import { createOptions } from '../../components/options';
 import { getRecordId } from '../../components/RecordList';
 import { SectionedList } from '../../components/SectionedList';
@@ -57,8 +57,8 @@ export function ScheduleScreen() {
     <Column gap="sm">
       <InAppReminders />
       <WeekStrip days={days} selectedDate={selectedDate} onSelect={setPickedDate} />
-      <Row>
-        <Column fill>
+      <Row wrap>
+        <Column style={layoutStyles.grow}>
           <SegmentedControl
             options={createOptions(VIEWS, (value) => t(`schedule.views.${value}`))}
             value={view}
@@ -66,7 +66,7 @@ export function ScheduleScreen() {
           />
         </Column>
         {isManager(actor) && (
-          <Column fill>
+          <Column style={layoutStyles.grow}>
             <SegmentedControl
               options={createOptions(SCOPES, (value) => t(`schedule.scopes.${value}`))}
               value={scope}

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Touchable } from '../../components/Touchable';
-import { getTintStyle, spacing, type Tone } from '../../config/theme';
+import { getTintStyle, MAX_COMPACT_FONT_SCALE, spacing, type Tone } from '../../config/theme';
 import { useAppNavigation } from '../../navigation/routeTypes';
 import { useSyncState } from '../../store/session/hooks';
 import { useLastSyncText } from './useLastSyncText';
@@ -31,11 +31,15 @@ function Banner({ icon, tone, title, detail }: BannerProps) {
       <Row aria-live="polite">
         <Icon name={icon} tone={tone} size={18} />
         <Column fill gap="none">
-          <AppText variant="label" tone={tone}>
+          <AppText variant="label" tone={tone} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {title}
           </AppText>
           {detail !== undefined && (
-            <AppText variant="caption" tone="secondary">
+            <AppText
+              variant="caption"
+              tone="secondary"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {detail}
             </AppText>
           )}
@@ -81,5 +85,10 @@ export function SyncBanner() {
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: spacing.lg, borderWidth: 0, borderBottomWidth: 1 },
+  banner: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 2,
+    borderWidth: 0,
+    borderBottomWidth: 1,
+  },
 });

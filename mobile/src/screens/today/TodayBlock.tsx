@@ -8,7 +8,7 @@ import { Icon } from '../../components/Icon';
 import { layoutStyles, Row } from '../../components/Layout';
 import { Touchable } from '../../components/Touchable';
 import { useToday } from '../../components/useToday';
-import { getTintStyle, radii, spacing } from '../../config/theme';
+import { getTintStyle, MAX_COMPACT_FONT_SCALE, radii, spacing } from '../../config/theme';
 import { useAppNavigation } from '../../navigation/routeTypes';
 import { useCallList } from '../../store/today';
 import { RowContactButtons } from '../contact/ContactButtons';
@@ -32,7 +32,11 @@ export const TodayBlock = memo(function TodayBlock() {
           style={[styles.todayButton, getTintStyle('accent')]}
         >
           <Icon name="sunny" tone="accentOnTint" />
-          <AppText variant="badge" tone="accentOnTint">
+          <AppText
+            variant="badge"
+            tone="accentOnTint"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {t('today.title')}
           </AppText>
         </Touchable>

@@ -53,7 +53,8 @@ export function UnloggedMeetings() {
               </AppText>
             </Column>
             <Button
-              label={t('today.logMeeting')}
+              label={t('today.log')}
+              accessibleName={t('today.logMeeting')}
               onPress={() => void openQuickLog(customer, 'meeting', entry.start)}
             />
             <IconButton

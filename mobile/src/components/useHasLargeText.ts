@@ -1,0 +1,6 @@
+import { useWindowDimensions } from 'react-native';
+
+/** True when the phone's font size is above its default. */
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale > 1;
+}
