@@ -161,3 +161,27 @@ test('a customer and a follow-up can be entered by keyboard alone', async ({ ope
 
   await expect(getItems(page, 'timeline-entry')).toContainText('Meeting');
 });
+
+test('Tab visits every row of a long list in screen order', async ({ openApp }) => {
+  const names = Array.from({ length: 20 }, (_, index) => `Customer ${index + 10}`);
+  await server.insertRecords({
+    customers: names.map((name, index) =>
+      buildCustomer({
+        id: `customer${index}`,
+        name,
+        ownerId: amy.id,
+        createdAt: Date.now() - (index + 1) * DAY_MS,
+      }),
+    ),
+  });
+  const page = await openApp(amy);
+  await expect(getText(page, '20 customers')).toBeVisible();
+  await getButton(page, 'Sort').focus();
+
+  for (const name of names) {
+    const row = getItems(page, 'customer-row').getByRole('button', { name });
+    await expect(row).toBeAttached();
+    await page.keyboard.press('Tab');
+    await expect(row).toBeFocused();
+  }
+});

@@ -11,6 +11,7 @@ import {
 } from 'react-native-safe-area-context';
 
 import { colors } from '../config/theme';
+import { BrowserSupport } from './BrowserSupport';
 import { KeyboardAvoidingFrame } from './KeyboardAvoidingFrame';
 import { ToastHost } from './Toast';
 
@@ -21,6 +22,7 @@ export function AppFrame({ i18n, children }: PropsWithChildren<{ i18n: I18n }>) 
       <I18nextProvider i18n={i18n}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <StatusBar style="light" />
+          <BrowserSupport />
           <KeyboardAvoidingFrame>
             <SafeAreaView role="main" style={styles.page}>
               {children}

@@ -65,6 +65,5 @@ const inputStyle: CSSProperties = {
   borderRadius: radii.control,
   font: '16px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Arial, sans-serif',
   color: tones.primary,
-  colorScheme: 'dark',
   background: colors.inset,
 };

@@ -37,19 +37,19 @@ export function DrawerModal({ onClose }: { onClose: () => void }) {
           { paddingTop: top, paddingBottom: bottom, transform: [{ translateX }] },
         ]}
       >
+        <Row gap="md" style={styles.header}>
+          <BrandMark size={36} />
+          <AppText variant="name" style={layoutStyles.fill}>
+            {t('common.appName')}
+          </AppText>
+          <IconButton
+            icon="close"
+            variant="secondary"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        </Row>
         <ScrollView contentContainerStyle={styles.content}>
-          <Row gap="md">
-            <BrandMark size={36} />
-            <AppText variant="name" style={layoutStyles.fill}>
-              {t('common.appName')}
-            </AppText>
-            <IconButton
-              icon="close"
-              variant="secondary"
-              label={t('common.close')}
-              onPress={onClose}
-            />
-          </Row>
           <ProfileCard />
           {menuGroups.map(({ title, items }) => (
             <Column key={title} gap="none">
@@ -95,6 +95,7 @@ const styles = StyleSheet.create({
     borderRightColor: colors.border,
     backgroundColor: colors.page,
   },
-  content: { padding: spacing.lg, gap: spacing.lg },
+  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  content: { padding: spacing.lg, paddingTop: spacing.xs, gap: spacing.lg },
   groupTitle: { textTransform: 'uppercase', letterSpacing: 1 },
 });

@@ -1,0 +1,4 @@
+/** Phones need nothing of `BrowserSupport.web.tsx`. */
+export function BrowserSupport() {
+  return null;
+}
