@@ -10,6 +10,7 @@ import { useConfirm } from '../../components/ConfirmProvider';
 import { DetailRow } from '../../components/DetailRow';
 import { HeroCard } from '../../components/HeroCard';
 import { Column } from '../../components/Layout';
+import { MenuRow } from '../../components/MenuRow';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { showToast } from '../../components/Toast';
 import { useDateFormatter } from '../../config/dateFormat';
@@ -115,6 +116,7 @@ function AccessButtons({ member }: { member: StaffMember }) {
 
 export function StaffDetailScreen() {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { staffId } = useRouteParams<'StaffDetail'>();
   const actor = useActor();
   const { formatDate } = useDateFormatter();
@@ -134,6 +136,13 @@ export function StaffDetailScreen() {
           value={t('customers.count', { count: member.ownedCustomerCount })}
         />
         <DetailRow label={t('staff.invitedOn')} value={formatDate(member.createdAt)} />
+        {member.active && member.ownedCustomerCount > 0 && (
+          <MenuRow
+            icon="swap-horizontal"
+            label={t('handOver.title')}
+            onPress={() => navigation.navigate('HandOver', { fromStaffId: staffId })}
+          />
+        )}
       </DividedCard>
       {hasRole(actor, 'admin') && <RoleEditor member={member} />}
       {canManage && member.id !== actor.id && <AccessButtons member={member} />}
