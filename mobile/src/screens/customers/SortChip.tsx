@@ -14,17 +14,23 @@ interface SortChipProps {
 export const SortChip = memo(function SortChip({ value, onChange }: SortChipProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const label = t('customers.sort');
+  const isDefault = value === 'newest';
   return (
     <>
       <Chip
-        label={t('customers.sort')}
+        label={
+          isDefault
+            ? label
+            : t('common.labelledValue', { label, value: t(`customers.sortOrders.${value}`) })
+        }
         trailingIcon="swap-vertical"
-        isSelected={false}
+        isSelected={!isDefault}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <OptionSheet
-          title={t('customers.sort')}
+          title={label}
           options={createOptions(CUSTOMER_SORT_ORDERS, (order) =>
             t(`customers.sortOrders.${order}`),
           )}
