@@ -26,7 +26,11 @@ export function Tile({ figure, caption, tone, isSelected, onPress }: TileProps) 
       onPress={onPress}
       style={[styles.tile, getTintStyle(tone), !isSelected && styles.unselected]}
     >
-      <AppText variant="page" tone={tone} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+      <AppText
+        variant="page"
+        tone={figure === 0 ? 'muted' : tone}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {figure}
       </AppText>
       <AppText
