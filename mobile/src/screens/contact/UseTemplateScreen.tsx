@@ -33,19 +33,22 @@ export function UseTemplateScreen() {
   if (!customer) return <MissingRecordView collection="customers" id={customerId} />;
   if (customer.noMarketingAt !== null)
     return <StateView icon="ban" title={t('customers.noMarketingHint')} />;
+
+  const fillNames = (text: string) => fillTemplate(text, { customer: customer.name, sender });
   if (!template) {
     return (
       <ScrollScreen>
-        <TemplateList locale={locale} onChangeLocale={setLocale} onSelect={setTemplate} />
+        <TemplateList
+          locale={locale}
+          onChangeLocale={setLocale}
+          fillNames={fillNames}
+          onSelect={setTemplate}
+        />
       </ScrollScreen>
     );
   }
 
-  const names = { customer: customer.name, sender };
-  const message = {
-    subject: fillTemplate(template.title, names),
-    body: fillTemplate(template.body, names),
-  };
+  const message = { subject: fillNames(template.title), body: fillNames(template.body) };
   const channelButtons = listTemplateChannels(customer).map((channel) => (
     <Button
       key={channel}

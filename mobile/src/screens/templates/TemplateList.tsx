@@ -14,10 +14,17 @@ import { ListEmptyState } from '../shared/recordStates';
 interface TemplateListProps {
   locale: Locale;
   onChangeLocale: (locale: Locale) => void;
+  /** Replaces the placeholders in the previews. */
+  fillNames?: (text: string) => string;
   onSelect: (template: Template) => void;
 }
 
-export function TemplateList({ locale, onChangeLocale, onSelect }: TemplateListProps) {
+export function TemplateList({
+  locale,
+  onChangeLocale,
+  fillNames = (text) => text,
+  onSelect,
+}: TemplateListProps) {
   const { t } = useTranslation();
   const templates = [...useTable('templates').values()]
     .filter((template) => template.locale === locale)
@@ -28,9 +35,9 @@ export function TemplateList({ locale, onChangeLocale, onSelect }: TemplateListP
       <SegmentedControl options={LANGUAGE_OPTIONS} value={locale} onChange={onChangeLocale} />
       {templates.map((template) => (
         <PressableCard key={template.id} onPress={() => onSelect(template)}>
-          <AppText variant="title">{template.title}</AppText>
+          <AppText variant="title">{fillNames(template.title)}</AppText>
           <AppText variant="caption" tone="muted" numberOfLines={2}>
-            {template.body}
+            {fillNames(template.body).replace(/\s+/g, ' ')}
           </AppText>
         </PressableCard>
       ))}
