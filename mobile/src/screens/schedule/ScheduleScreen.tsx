@@ -53,10 +53,20 @@ export function ScheduleScreen() {
   const isWeekComplete = getStartOfDay(monday) > older.completeAfter;
   useAutomaticPaging(older, !isWeekComplete);
 
+  const openDay = (date: CalendarDate) => {
+    setPickedDate(date);
+    setView('day');
+  };
+
   const header = (
     <Column gap="sm">
       <InAppReminders />
-      <WeekStrip days={days} selectedDate={selectedDate} onSelect={setPickedDate} />
+      <WeekStrip
+        days={days}
+        selectedDate={selectedDate}
+        onSelect={setPickedDate}
+        onOpenDay={openDay}
+      />
       <Row wrap>
         <Column style={layoutStyles.grow}>
           <SegmentedControl

@@ -16,9 +16,10 @@ interface WeekStripProps {
   selectedDate: CalendarDate;
   /** Null selects today, and keeps following it past midnight. */
   onSelect: (date: CalendarDate | null) => void;
+  onOpenDay: (date: CalendarDate) => void;
 }
 
-export function WeekStrip({ days, selectedDate, onSelect }: WeekStripProps) {
+export function WeekStrip({ days, selectedDate, onSelect, onOpenDay }: WeekStripProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDate } = useDateFormatter();
@@ -57,7 +58,7 @@ export function WeekStrip({ days, selectedDate, onSelect }: WeekStripProps) {
             isToday={date === today}
             isSelected={date === selectedDate}
             markerLabel={count > 0 ? t('schedule.entryCount', { count }) : undefined}
-            onPress={() => onSelect(date)}
+            onPress={() => onOpenDay(date)}
           />
         ))}
       </View>
