@@ -1,10 +1,11 @@
+import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { colors, spacing } from '../../config/theme';
+import { colors, getTintStyle, spacing } from '../../config/theme';
 import { useAppNavigation } from '../../navigation/routeTypes';
 import { useNotices } from '../../store/notices';
 
@@ -14,14 +15,16 @@ export function BellButton() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const unreadCount = useNotices().unreadNotices.length;
+  const isOpen = useRoute().name === 'Notices';
   return (
     <Touchable
+      aria-expanded={isOpen}
       aria-label={
         unreadCount > 0 ? t('notices.bellWithCount', { unreadCount }) : t('notices.title')
       }
-      onPress={() => navigation.navigate('Notices')}
+      onPress={() => (isOpen ? navigation.goBack() : navigation.navigate('Notices'))}
     >
-      <View style={styles.circle}>
+      <View style={[styles.circle, isOpen && getTintStyle('warning')]}>
         <Icon name="notifications" tone="warning" size={18} />
       </View>
       {unreadCount > 0 && (
