@@ -1,6 +1,6 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, MAX_COMPACT_FONT_SCALE, radii, spacing } from '../config/theme';
@@ -10,6 +10,9 @@ import { ConfirmDialog, ConfirmProvider, getDiscardConfirmation } from './Confir
 import { Column, layoutStyles, Row } from './Layout';
 import { ModalFrame } from './ModalFrame';
 import { ScreenFooter } from './ScrollScreen';
+import { useSlideIn } from './useSlideIn';
+
+const SLIDE_DISTANCE = 120;
 
 type SheetProps = PropsWithChildren<{
   title: string;
@@ -25,6 +28,7 @@ export function Sheet(props: SheetProps) {
   const { title, subtitle, isFullHeight, hasUnsavedText, children } = props;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const translateY = useSlideIn(SLIDE_DISTANCE);
   const [isAsking, setIsAsking] = useState(false);
   const onClose = hasUnsavedText ? () => setIsAsking(true) : props.onClose;
 
@@ -34,8 +38,12 @@ export function Sheet(props: SheetProps) {
       onClose={onClose}
       style={[styles.frame, { paddingTop: insets.top + spacing.xl }]}
     >
-      <View
-        style={[styles.sheet, { paddingBottom: insets.bottom }, isFullHeight && layoutStyles.fill]}
+      <Animated.View
+        style={[
+          styles.sheet,
+          { paddingBottom: insets.bottom, transform: [{ translateY }] },
+          isFullHeight && layoutStyles.fill,
+        ]}
       >
         <Row style={styles.header}>
           <Column fill gap="none">
@@ -68,7 +76,7 @@ export function Sheet(props: SheetProps) {
             onAnswer={(isConfirmed) => (isConfirmed ? props.onClose() : setIsAsking(false))}
           />
         )}
-      </View>
+      </Animated.View>
     </ModalFrame>
   );
 }

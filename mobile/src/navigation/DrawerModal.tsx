@@ -1,6 +1,5 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Platform, ScrollView, StyleSheet } from 'react-native';
+import { Animated, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../components/AppText';
@@ -11,6 +10,7 @@ import { Column, Divider, layoutStyles, Row } from '../components/Layout';
 import { MenuRow } from '../components/MenuRow';
 import { ModalFrame } from '../components/ModalFrame';
 import { ScreenFooter } from '../components/ScrollScreen';
+import { useSlideIn } from '../components/useSlideIn';
 import { colors, spacing } from '../config/theme';
 import { ProfileCard } from '../screens/account/ProfileCard';
 import { SignOutButton } from '../screens/account/SignOutButton';
@@ -19,15 +19,13 @@ import { getMenuGroups } from './menuGroups';
 import { useAppNavigation } from './routeTypes';
 
 const MAX_WIDTH = 320;
-const SLIDE_ANIMATION = { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web' };
 
 export function DrawerModal({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const menuGroups = getMenuGroups(t, useActor());
   const { top, bottom } = useSafeAreaInsets();
-  const [translateX] = useState(() => new Animated.Value(-MAX_WIDTH));
-  useEffect(() => Animated.timing(translateX, SLIDE_ANIMATION).start(), [translateX]);
+  const translateX = useSlideIn(-MAX_WIDTH);
 
   return (
     <ModalFrame label={t('common.menu')} onClose={onClose} style={styles.frame}>
