@@ -216,7 +216,7 @@ test('a meeting that has ended asks for its follow-up until one is logged', asyn
   await getButton(page, 'Today').click();
 
   await getButton(page, 'Log meeting').click();
-  await getButton(page, 'Spoke').click();
+  await getButton(page, 'Met').click();
 
   await expect(getItems(page, 'unlogged-meeting')).toHaveCount(0);
   await expect

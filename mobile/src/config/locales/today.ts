@@ -19,7 +19,9 @@ export const todayMessages = defineMessages({
     quickLog: {
       spoke: 'Spoke',
       sent: 'Sent',
-      noAnswerHint: 'If nobody answered: {{date}}',
+      met: 'Met',
+      noShow: 'No-show',
+      noAnswerHint: '“{{outcome}}” sets {{date}} instead',
       undone: 'Follow-up removed',
       customerGone: 'This customer is no longer available. Copy your note before closing.',
     },
@@ -44,7 +46,9 @@ export const todayMessages = defineMessages({
     quickLog: {
       spoke: '已傾談',
       sent: '已傳送',
-      noAnswerHint: '如未有回應：{{date}}',
+      met: '已會面',
+      noShow: '未有出席',
+      noAnswerHint: '如按「{{outcome}}」，則定於 {{date}}',
       undone: '已移除跟進記錄',
       customerGone: '已無法開啟這位客戶。關閉前請先複製你的備註。',
     },

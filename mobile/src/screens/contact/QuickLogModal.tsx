@@ -21,6 +21,13 @@ import { useResolvedCustomer } from '../../store/useResolvedCustomer';
 import { InsetNote } from '../follow-ups/followUpParts';
 import { getNextActionDate, useSaveQuickLog } from './useSaveQuickLog';
 
+const OUTCOME_LABEL_KEYS = {
+  call: { reached: 'today.quickLog.spoke', noAnswer: 'followUps.outcomes.noAnswer' },
+  message: { reached: 'today.quickLog.sent', noAnswer: 'followUps.outcomes.noAnswer' },
+  email: { reached: 'today.quickLog.sent', noAnswer: 'followUps.outcomes.noAnswer' },
+  meeting: { reached: 'today.quickLog.met', noAnswer: 'today.quickLog.noShow' },
+} as const;
+
 function QuickLogForm({ quickLog, customer }: { quickLog: QuickLog; customer: Customer }) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
@@ -30,7 +37,7 @@ function QuickLogForm({ quickLog, customer }: { quickLog: QuickLog; customer: Cu
   const isNoteTooLong = !followUpFieldsSchema.shape.note.safeParse(quickLog.note).success;
   const reachedDate = getNextActionDate(quickLog, customer, 'reached', today);
   const noAnswerDate = getNextActionDate(quickLog, customer, 'noAnswer', today);
-  const isWritten = quickLog.method === 'message' || quickLog.method === 'email';
+  const labelKeys = OUTCOME_LABEL_KEYS[quickLog.method];
 
   const footer = (
     <>
@@ -39,7 +46,7 @@ function QuickLogForm({ quickLog, customer }: { quickLog: QuickLog; customer: Cu
         <Button
           fill
           variant="secondary"
-          label={t('followUps.outcomes.noAnswer')}
+          label={t(labelKeys.noAnswer)}
           disabled={isNoteTooLong}
           onPress={() => save.run('noAnswer')}
         />
@@ -47,7 +54,7 @@ function QuickLogForm({ quickLog, customer }: { quickLog: QuickLog; customer: Cu
           fill
           variant="success"
           icon="checkmark"
-          label={t(isWritten ? 'today.quickLog.sent' : 'today.quickLog.spoke')}
+          label={t(labelKeys.reached)}
           disabled={isNoteTooLong}
           onPress={() => save.run('reached')}
         />
@@ -67,7 +74,10 @@ function QuickLogForm({ quickLog, customer }: { quickLog: QuickLog; customer: Cu
         label={t('followUps.fields.nextActionAt')}
         hint={
           noAnswerDate && noAnswerDate !== reachedDate
-            ? t('today.quickLog.noAnswerHint', { date: formatDate(noAnswerDate, 'weekdayAndDay') })
+            ? t('today.quickLog.noAnswerHint', {
+                outcome: t(labelKeys.noAnswer),
+                date: formatDate(noAnswerDate, 'weekdayAndDay'),
+              })
             : undefined
         }
         options={createOptions([...listNextActionDates(today), null], (date) =>
