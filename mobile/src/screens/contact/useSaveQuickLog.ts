@@ -65,7 +65,7 @@ export function useSaveQuickLog(quickLog: QuickLog, customer: Customer) {
     }
     const hasClosedDeal = isFinalStage(stage) && stage !== customer.stage;
     if (!hasClosedDeal) actions.push({ label: t('common.undo'), onPress: undo.run });
-    showToast(t('followUps.saved'), { actions });
+    showToast(t('common.saved'), { actions });
     if (date) requestNotificationPermission(t('notices.title'));
   };
 
