@@ -24,7 +24,11 @@ export function StateView({ icon, title, message, children }: StateViewProps) {
           {message}
         </AppText>
       )}
-      {children}
+      {children && (
+        <Column gap="xs" style={styles.actions}>
+          {children}
+        </Column>
+      )}
     </Column>
   );
 }
@@ -49,6 +53,7 @@ export function NoMatchView({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', padding: spacing.xl },
+  actions: { minWidth: 160, maxWidth: '100%' },
   iconCircle: {
     width: 56,
     height: 56,
