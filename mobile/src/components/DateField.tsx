@@ -15,8 +15,9 @@ import { ChipGroup } from './Chip';
 import { DateTimeInput } from './DateTimeInput';
 import { DayTile } from './DayTile';
 import { Field, type FieldProps } from './Field';
-import { Column, layoutStyles, Row } from './Layout';
+import { Column, Row } from './Layout';
 import { createOptions } from './options';
+import { SplitRow } from './SplitRow';
 import { useToday } from './useToday';
 
 export const UPCOMING_DAY_OFFSETS = Array.from({ length: 15 }, (_, offset) => offset);
@@ -123,14 +124,12 @@ export function InstantField(props: InstantFieldProps) {
           onChange={changeTime}
         />
       )}
-      <Row wrap style={styles.inputs}>
-        <Column style={layoutStyles.grow}>
-          <DateTimeInput mode="date" label={label} value={date} onChange={changeDate} />
-        </Column>
+      <SplitRow weights={[3, 2]}>
+        <DateTimeInput mode="date" label={label} value={date} onChange={changeDate} />
         {hasTime && (
           <DateTimeInput mode="time" label={timeLabel} value={time} onChange={changeTime} />
         )}
-      </Row>
+      </SplitRow>
     </Field>
   );
 }
@@ -138,5 +137,4 @@ export function InstantField(props: InstantFieldProps) {
 const styles = StyleSheet.create({
   strip: { gap: 6, paddingBottom: 4 },
   tile: { minWidth: 52 },
-  inputs: { gap: 6 },
 });

@@ -49,8 +49,7 @@ export function DateTimeInput({ label, mode, value, onChange, disabled }: DateTi
 }
 
 const styles = StyleSheet.create({
-  // Wide enough for the browser's "12:30 PM".
-  box: { minWidth: 128, justifyContent: 'center' },
+  box: { justifyContent: 'center' },
   disabled: { opacity: 0.5 },
 });
 

@@ -9,9 +9,9 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { Column, Row } from '../../components/Layout';
 import { createOptions } from '../../components/options';
 import { PickerField } from '../../components/PickerField';
+import { SplitRow } from '../../components/SplitRow';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useDateFormatter } from '../../config/dateFormat';
 import { EMAIL_INPUT_PROPS, FormField, FormTextField } from '../shared/formFields';
@@ -108,30 +108,26 @@ export function CustomerFormFields({
         label={t('customers.fields.email')}
       />
       <DuplicateWarning control={control} name="email" customer={customer} />
-      <Row gap="md">
-        <Column fill>
-          <FormField control={control} name="source">
-            {(field) => (
-              <PickerField
-                {...field}
-                label={t('customers.fields.source')}
-                options={createOptions(SOURCES, (source) => t(`customers.sources.${source}`))}
-              />
-            )}
-          </FormField>
-        </Column>
-        <Column fill>
-          <FormField control={control} name="level">
-            {(field) => (
-              <PickerField
-                {...field}
-                label={t('customers.fields.level')}
-                options={createOptions(LEVELS, String)}
-              />
-            )}
-          </FormField>
-        </Column>
-      </Row>
+      <SplitRow>
+        <FormField control={control} name="source">
+          {(field) => (
+            <PickerField
+              {...field}
+              label={t('customers.fields.source')}
+              options={createOptions(SOURCES, (source) => t(`customers.sources.${source}`))}
+            />
+          )}
+        </FormField>
+        <FormField control={control} name="level">
+          {(field) => (
+            <PickerField
+              {...field}
+              label={t('customers.fields.level')}
+              options={createOptions(LEVELS, String)}
+            />
+          )}
+        </FormField>
+      </SplitRow>
       <FormField control={control} name="ownerId">
         {(field) => (
           <StaffField {...field} label={t('customers.fields.ownerId')} disabled={!canAssign} />

@@ -5,11 +5,12 @@ import { getStartOfDay, type CalendarDate } from '@sampan/domain/time/hongKongTi
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, layoutStyles, Row } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
 import { createOptions } from '../../components/options';
 import { getRecordId } from '../../components/RecordList';
 import { SectionedList } from '../../components/SectionedList';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { SplitRow } from '../../components/SplitRow';
 import { StateView } from '../../components/StateView';
 import { useCurrentMinute, useToday } from '../../components/useToday';
 import { useDateFormatter } from '../../config/dateFormat';
@@ -67,24 +68,20 @@ export function ScheduleScreen() {
         onSelect={setPickedDate}
         onOpenDay={openDay}
       />
-      <Row wrap>
-        <Column style={layoutStyles.grow}>
-          <SegmentedControl
-            options={createOptions(VIEWS, (value) => t(`schedule.views.${value}`))}
-            value={view}
-            onChange={setView}
-          />
-        </Column>
+      <SplitRow>
+        <SegmentedControl
+          options={createOptions(VIEWS, (value) => t(`schedule.views.${value}`))}
+          value={view}
+          onChange={setView}
+        />
         {isManager(actor) && (
-          <Column style={layoutStyles.grow}>
-            <SegmentedControl
-              options={createOptions(SCOPES, (value) => t(`schedule.scopes.${value}`))}
-              value={scope}
-              onChange={setScope}
-            />
-          </Column>
+          <SegmentedControl
+            options={createOptions(SCOPES, (value) => t(`schedule.scopes.${value}`))}
+            value={scope}
+            onChange={setScope}
+          />
         )}
-      </Row>
+      </SplitRow>
       {scope === 'allStaff' && (
         <Row>
           <StaffFilterChip label={t('schedule.person')} value={staffId} onChange={setStaffId} />
