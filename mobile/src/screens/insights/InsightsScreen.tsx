@@ -93,7 +93,11 @@ export function InsightsScreen() {
           onChange={setUnit}
         />
         <PeriodStepper
-          title={`${formatDate(period.from)} – ${formatDate(period.to)}`}
+          title={
+            unit === 'month'
+              ? formatDate(period.from, 'monthAndYear')
+              : `${formatDate(period.from)} – ${formatDate(period.to)}`
+          }
           previousLabel={t('insights.previousPeriod')}
           nextLabel={t('insights.nextPeriod')}
           onStep={(direction) =>
