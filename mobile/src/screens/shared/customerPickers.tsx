@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/Button';
 import { Field, FieldButton, type FieldProps } from '../../components/Field';
 import { DropdownChip } from '../../components/FilterBar';
 import { OptionSheet } from '../../components/OptionSheet';
 import { StateView } from '../../components/StateView';
+import { useAppNavigation } from '../../navigation/routeTypes';
 import { searchCustomers, useSortedCustomers } from '../../store/customers';
 import { useRecord } from '../../store/records';
 
@@ -16,6 +18,7 @@ interface CustomerChoice {
 function CustomerSheet(props: CustomerChoice & { emptyLabel?: string; onClose: () => void }) {
   const { value, onChange, emptyLabel, onClose } = props;
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const customers = useSortedCustomers('lastFollowUp');
   return (
     <OptionSheet<string | null>
@@ -34,7 +37,16 @@ function CustomerSheet(props: CustomerChoice & { emptyLabel?: string; onClose: (
           icon="people-outline"
           title={t('customers.empty')}
           message={t('customers.emptyHint')}
-        />
+        >
+          <Button
+            icon="add"
+            label={t('customers.add')}
+            onPress={() => {
+              onClose();
+              navigation.navigate('CustomerCreate');
+            }}
+          />
+        </StateView>
       }
       onSelect={onChange}
       onClose={onClose}
