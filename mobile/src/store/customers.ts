@@ -5,11 +5,13 @@ import {
 } from '@sampan/domain/customers/filters';
 import type { Customer } from '@sampan/domain/customers/schema';
 import { createSearchMatcher } from '@sampan/domain/search/searchTerms';
-import { useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 
+import { createListMapper, useFilteredList } from './incrementalList';
+import { memoizeByIdentity } from './memoize';
 import { useTable } from './records';
 import { useActor } from './session/hooks';
-import { compareStrings, createSortedListSelector, memoizeByIdentity } from './sortedList';
+import { compareStrings, createSortedListSelector } from './sortedList';
 
 export const CUSTOMER_SORT_ORDERS = ['newest', 'lastFollowUp', 'name'] as const;
 export type CustomerSortOrder = (typeof CUSTOMER_SORT_ORDERS)[number];
@@ -19,9 +21,7 @@ const INDEXING_SLICE_MS = 8;
 
 export const getCustomerSearchKey = memoizeByIdentity(buildCustomerSearchKey);
 
-const getSearchKeys = memoizeByIdentity((customers: readonly Customer[]) =>
-  customers.map(getCustomerSearchKey),
-);
+const getSearchKeys = createListMapper(getCustomerSearchKey);
 
 // Code point order puts Chinese names in radical and stroke order, after the Latin ones.
 const getNameSortKey = memoizeByIdentity(({ name }: Customer) =>
@@ -75,10 +75,12 @@ export function useCustomerList(
   query: string,
 ): readonly Customer[] {
   const actorId = useActor().id;
-  const sortedCustomers = useSortedCustomers(sortOrder);
-  const filteredCustomers = useMemo(
-    () => sortedCustomers.filter((customer) => matchesCustomerFilters(customer, filters, actorId)),
-    [sortedCustomers, filters, actorId],
+  const filteredCustomers = useFilteredList(
+    useSortedCustomers(sortOrder),
+    useCallback(
+      (customer) => matchesCustomerFilters(customer, filters, actorId),
+      [filters, actorId],
+    ),
   );
   useBackgroundIndexing(filteredCustomers);
   return useMemo(() => searchCustomers(filteredCustomers, query), [filteredCustomers, query]);

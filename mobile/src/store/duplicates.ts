@@ -4,23 +4,26 @@ import {
   findDuplicateOwnersContract,
   type Contact,
 } from '@sampan/domain/duplicates/api';
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 
+import { listRecords, useFilteredList } from './incrementalList';
 import { useTable } from './records';
 import { useSession } from './session/hooks';
 import { useRemoteValue, type RemoteValue } from './useRemoteValue';
 
 /** The customers in the replica that have the contact, other than `excludedId`. */
-export function useVisibleDuplicates({ kind, value }: Contact, excludedId?: string): Customer[] {
-  const customers = useTable('customers');
-  return useMemo(
-    () =>
-      [...customers.values()].filter(
-        (customer) =>
-          customer.id !== excludedId &&
-          CONTACT_FIELDS[kind].some((field) => customer[field] === value),
-      ),
-    [customers, kind, value, excludedId],
+export function useVisibleDuplicates(
+  { kind, value }: Contact,
+  excludedId?: string,
+): readonly Customer[] {
+  return useFilteredList(
+    listRecords(useTable('customers')),
+    useCallback(
+      (customer) =>
+        CONTACT_FIELDS[kind].some((field) => customer[field] === value) &&
+        customer.id !== excludedId,
+      [kind, value, excludedId],
+    ),
   );
 }
 

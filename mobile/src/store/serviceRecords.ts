@@ -2,11 +2,13 @@ import { createSearchMatcher } from '@sampan/domain/search/searchTerms';
 import { matchesServiceFilters, type ServiceFilters } from '@sampan/domain/service-records/filters';
 import { isOpenService, type ServiceRecord } from '@sampan/domain/service-records/schema';
 import { buildServiceSearchKey } from '@sampan/domain/service-records/searchKey';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { getCustomerSearchKey } from './customers';
+import { useFilteredList } from './incrementalList';
+import { memoizeByIdentity } from './memoize';
 import { useTable } from './records';
-import { compareStrings, createSortedListSelector, memoizeByIdentity } from './sortedList';
+import { compareStrings, createSortedListSelector } from './sortedList';
 
 const LAST_DATE = '9999-12-31';
 
@@ -25,15 +27,17 @@ export function useSortedServices(): readonly ServiceRecord[] {
 }
 
 export function useServiceList(filters: ServiceFilters, query: string): readonly ServiceRecord[] {
-  const services = useSortedServices();
+  const filteredServices = useFilteredList(
+    useSortedServices(),
+    useCallback((service) => matchesServiceFilters(service, filters), [filters]),
+  );
   const customers = useTable('customers');
   return useMemo(() => {
-    const filteredServices = services.filter((service) => matchesServiceFilters(service, filters));
     if (query.trim() === '') return filteredServices;
     const isMatch = createSearchMatcher(query);
     return filteredServices.filter((service) => {
       const customer = customers.get(service.customerId);
       return customer && isMatch(getServiceSearchKey(service) + getCustomerSearchKey(customer));
     });
-  }, [services, customers, filters, query]);
+  }, [filteredServices, customers, query]);
 }

@@ -6,8 +6,8 @@ import { compareStrings, createSortedListSelector } from './sortedList';
 const compareRanks = (first, second) => first.rank - second.rank;
 
 test('the list equals a full sort after any sequence of changes', () => {
-  const change = fc.record({ id: fc.nat(300).map(String), rank: fc.option(fc.nat(5)) });
-  const batch = fc.oneof(fc.array(change, { maxLength: 3 }), fc.array(change, { minLength: 150 }));
+  const change = fc.record({ id: fc.nat(900).map(String), rank: fc.option(fc.nat(5)) });
+  const batch = fc.oneof(fc.array(change, { maxLength: 3 }), fc.array(change, { minLength: 450 }));
 
   fc.assert(
     fc.property(fc.array(batch), (batches) => {
@@ -25,7 +25,7 @@ test('the list equals a full sort after any sequence of changes', () => {
         expect(selectList(table)).toEqual(expected);
       }
     }),
-    { seed: 1, numRuns: 50 },
+    { seed: 1, numRuns: 20 },
   );
 });
 

@@ -1,4 +1,5 @@
 import type { Customer } from '@sampan/domain/customers/schema';
+import type { Actor } from '@sampan/domain/staff/policy';
 import type { CalendarDate } from '@sampan/domain/time/hongKongTime';
 import { buildCallList, listCallerIds, type Call } from '@sampan/domain/today/callList';
 import {
@@ -8,8 +9,15 @@ import {
 } from '@sampan/domain/today/firmSettings';
 import { useMemo } from 'react';
 
+import { createListFilter, listRecords } from './incrementalList';
+import { memoizeByIdentity } from './memoize';
 import { useRecord, useTable } from './records';
 import { useActor } from './session/hooks';
+
+/** One filter per session, so that a screen that opens reuses the other screens' result. */
+const getCallerFilter = memoizeByIdentity((actor: Actor) =>
+  createListFilter((customer: Customer) => listCallerIds(customer).includes(actor.id)),
+);
 
 export function useColdAfterDays(): ColdAfterDays {
   return useRecord('firmSettings', FIRM_SETTINGS_ID)?.coldAfterDays ?? DEFAULT_COLD_AFTER_DAYS;
@@ -17,12 +25,7 @@ export function useColdAfterDays(): ColdAfterDays {
 
 /** The customers that the signed-in person owns, or whose next action they set. */
 export function useOwnCallCustomers(): readonly Customer[] {
-  const customers = useTable('customers');
-  const actorId = useActor().id;
-  return useMemo(
-    () => [...customers.values()].filter((customer) => listCallerIds(customer).includes(actorId)),
-    [customers, actorId],
-  );
+  return getCallerFilter(useActor())(listRecords(useTable('customers')));
 }
 
 export function useCallList(today: CalendarDate): readonly Call[] {

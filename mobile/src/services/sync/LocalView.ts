@@ -6,12 +6,14 @@ import {
   type CollectionName,
   type StoredRecord,
 } from '@sampan/domain/records/collections';
+import { canView } from '@sampan/domain/records/visibility';
 import {
   applyDerivedFields,
+  updateTable,
   type CoverageByCollection,
+  type IdsByCollection,
   type Tables,
 } from '@sampan/domain/records/tables';
-import { canView } from '@sampan/domain/records/visibility';
 
 import type { QueueEntry } from './EditQueue';
 import { buildOverlay, type Overlay } from './overlay';
@@ -25,74 +27,107 @@ export interface ViewSnapshot {
   overlay: Overlay;
 }
 
-/** Returns a cache of one value, which is recomputed when any of `inputs` changes identity. */
-function createMemo<Value>() {
-  let cached: { inputs: unknown[]; value: Value } | undefined;
-  return (inputs: unknown[], compute: () => Value): Value => {
-    if (!cached?.inputs.every((input, index) => input === inputs[index])) {
-      cached = { inputs, value: compute() };
-    }
-    return cached.value;
-  };
+function addAll(target: Set<string>, ids: Iterable<string>): void {
+  for (const id of ids) target.add(id);
 }
 
-/** Lays pending edits over a replica. Unchanged tables and records keep their identity. */
+/**
+ * Lays pending edits over a replica. A snapshot recomputes only the records that may differ from
+ * the previous snapshot, so unchanged tables and records keep their identity.
+ */
 export class LocalView {
-  private readonly snapshotMemo = createMemo<ViewSnapshot>();
-  private readonly tableMemos = mapCollections(() => createMemo<RecordMap>());
+  private snapshot: ViewSnapshot;
+  private pendingEntries: readonly QueueEntry[] = [];
 
-  constructor(private readonly replica: Replica) {}
+  constructor(private readonly replica: Replica) {
+    this.snapshot = {
+      tables: mapCollections(() => new Map<string, never>()),
+      coverage: this.getCoverage(),
+      overlay: buildOverlay(replica, []),
+    };
+  }
 
   getSnapshot(pendingEntries: readonly QueueEntry[]): ViewSnapshot {
-    const replicaInputs = Object.values(this.replica.collections).flatMap(
-      ({ version, coverage }) => [version, coverage],
-    );
-    return this.snapshotMemo([pendingEntries, ...replicaInputs], () =>
-      this.buildSnapshot(pendingEntries),
-    );
+    if (pendingEntries !== this.pendingEntries || this.hasReplicaChanged()) {
+      const pendingEdits = pendingEntries.map(({ edit }) => edit);
+      this.snapshot = this.buildSnapshot(buildOverlay(this.replica, pendingEdits));
+      this.pendingEntries = pendingEntries;
+    }
+    return this.snapshot;
   }
 
-  private buildSnapshot(pendingEntries: readonly QueueEntry[]): ViewSnapshot {
-    const { collections } = this.replica;
-    const pendingEdits = pendingEntries.map(({ edit }) => edit);
-    const overlay = buildOverlay(this.replica, pendingEdits);
+  private getCoverage(): CoverageByCollection {
+    return mapCollections((collection) => this.replica.collections[collection].coverage);
+  }
 
-    const tables: Partial<Record<CollectionName, RecordMap>> = {};
+  private hasReplicaChanged(): boolean {
+    return COLLECTION_NAMES.some((collection) => {
+      const { changedIds, coverage } = this.replica.collections[collection];
+      return changedIds.size > 0 || coverage !== this.snapshot.coverage[collection];
+    });
+  }
+
+  private buildSnapshot(overlay: Overlay): ViewSnapshot {
+    const coverage = this.getCoverage();
+    const staleIds = this.replica.takeChangedIds();
+    for (const collection of COLLECTION_NAMES) {
+      addAll(staleIds[collection], this.snapshot.overlay.records[collection].keys());
+      addAll(staleIds[collection], overlay.records[collection].keys());
+      this.markParentsStale(collection, overlay, staleIds);
+    }
+
+    const tables: Record<CollectionName, RecordMap> = { ...this.snapshot.tables };
     for (const collection of COLLECTION_NAMES) {
       const { parent } = COLLECTIONS[collection];
-      const parentTable = parent && tables[parent.collection];
-      const previews = overlay.records[collection];
-      tables[collection] = this.tableMemos[collection](
-        [collections[collection].version, previews.size > 0 && previews, parentTable],
-        () => this.buildTable(collection, previews, parentTable),
-      );
-    }
+      const isVisible = (record: StoredRecord) =>
+        parent
+          ? tables[parent.collection].has(String(readField(record, parent.field)))
+          : canView(this.replica.actor, collection, record);
 
-    const coverage = mapCollections((collection) => collections[collection].coverage);
-    return { tables: applyDerivedFields(tables as Tables, coverage), coverage, overlay };
+      this.markChildrenStale(collection, tables, staleIds);
+      tables[collection] = updateTable(tables[collection], staleIds[collection], (id) => {
+        const record = overlay.getRecord(collection, id);
+        return record && !record.deleted && isVisible(record) ? record : undefined;
+      });
+    }
+    return { tables: applyDerivedFields(tables as Tables, coverage, staleIds), coverage, overlay };
   }
 
-  private buildTable(
+  /** A parent's derived fields depend on its children in `collection`, and on their coverage. */
+  private markParentsStale(
     collection: CollectionName,
-    previews: RecordMap,
-    parentTable: RecordMap | undefined,
-  ): RecordMap {
+    overlay: Overlay,
+    staleIds: IdsByCollection,
+  ): void {
     const { parent } = COLLECTIONS[collection];
-    const isVisible = (record: StoredRecord) =>
-      !record.deleted &&
-      (parent
-        ? parentTable?.has(String(readField(record, parent.field)))
-        : canView(this.replica.actor, collection, record));
+    if (!parent) return;
+    const { tables: previousTables, coverage: previousCoverage } = this.snapshot;
+    const staleParentIds = staleIds[parent.collection];
 
-    const table = new Map<string, StoredRecord>();
-    for (const record of this.replica.collections[collection].records.values()) {
-      if (isVisible(record)) table.set(record.id, record);
+    if (this.replica.collections[collection].coverage !== previousCoverage[collection]) {
+      return addAll(staleParentIds, previousTables[parent.collection].keys());
     }
-    // A preview takes its record's position, which keeps the difference between two tables small.
-    for (const record of previews.values()) {
-      if (isVisible(record)) table.set(record.id, record);
-      else table.delete(record.id);
+    for (const id of staleIds[collection]) {
+      for (const child of [previousTables[collection].get(id), overlay.getRecord(collection, id)]) {
+        if (child) staleParentIds.add(String(readField(child, parent.field)));
+      }
     }
-    return table;
+  }
+
+  /** The records of `collection` appear and disappear with their parents. */
+  private markChildrenStale(
+    collection: CollectionName,
+    tables: Record<CollectionName, RecordMap>,
+    staleIds: IdsByCollection,
+  ): void {
+    const { parent } = COLLECTIONS[collection];
+    if (!parent) return;
+    const previousParents = this.snapshot.tables[parent.collection];
+    const hasVisibilityChanged = [...staleIds[parent.collection]].some(
+      (id) => previousParents.has(id) !== tables[parent.collection].has(id),
+    );
+    if (hasVisibilityChanged) {
+      addAll(staleIds[collection], this.replica.collections[collection].records.keys());
+    }
   }
 }

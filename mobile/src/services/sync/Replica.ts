@@ -7,7 +7,7 @@ import {
   type StoredRecord,
 } from '@sampan/domain/records/collections';
 import { getRevocationId } from '@sampan/domain/records/revocation';
-import type { Coverage } from '@sampan/domain/records/tables';
+import type { Coverage, IdsByCollection } from '@sampan/domain/records/tables';
 import { isManager, type Actor } from '@sampan/domain/staff/policy';
 
 export interface ReplicaCollection {
@@ -15,8 +15,8 @@ export interface ReplicaCollection {
   readonly records: Map<string, StoredRecord>;
   /** Ids that changed since the last write to storage. */
   readonly dirtyIds: Set<string>;
-  /** Incremented whenever `records` changes. */
-  version: number;
+  /** Ids that changed since the last call of `takeChangedIds`. */
+  changedIds: Set<string>;
   /** Server time up to which changes have been received. Null before the first connection. */
   cursor: number | null;
   coverage: Coverage;
@@ -27,7 +27,7 @@ export class Replica {
   readonly collections = mapCollections<ReplicaCollection>(() => ({
     records: new Map(),
     dirtyIds: new Set(),
-    version: 0,
+    changedIds: new Set(),
     cursor: null,
     coverage: { isLoaded: false, completeAfter: null },
   }));
@@ -61,6 +61,14 @@ export class Replica {
     this.markChanged(collection, id);
   }
 
+  takeChangedIds(): IdsByCollection {
+    return mapCollections((collection) => {
+      const { changedIds } = this.collections[collection];
+      this.collections[collection].changedIds = new Set();
+      return changedIds;
+    });
+  }
+
   markAllDirty(collection: CollectionName): void {
     const { records, dirtyIds } = this.collections[collection];
     for (const id of records.keys()) dirtyIds.add(id);
@@ -76,7 +84,7 @@ export class Replica {
 
   private markChanged(collection: CollectionName, id: string): void {
     this.collections[collection].dirtyIds.add(id);
-    this.collections[collection].version += 1;
+    this.collections[collection].changedIds.add(id);
   }
 
   private isNewer(collection: CollectionName, record: StoredRecord): boolean {

@@ -131,7 +131,7 @@ export class ReplicaStorage {
         markCorrupt(error);
       }
     }
-    state.version += 1;
+    state.changedIds = new Set(state.records.keys());
     // The cursor survives corruption, so that the intact shards still receive their deletions.
     state.cursor = entry.cursor;
     state.coverage = {
