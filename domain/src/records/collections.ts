@@ -1,4 +1,4 @@
-import type * as z from 'zod';
+import * as z from 'zod';
 
 import { customerSchema } from '../customers/schema';
 import { followUpSchema } from '../follow-ups/schema';
@@ -80,7 +80,10 @@ export function listChildCollections(parent: CollectionName): CollectionName[] {
   return COLLECTION_NAMES.filter((name) => COLLECTIONS[name].parent?.collection === parent);
 }
 
-const schemasByName: { [Name in CollectionName]: z.ZodType<RecordOf<Name>> } = RECORD_SCHEMAS;
+// Compiled, because a launch checks every stored record.
+const schemasByName = mapCollections((collection) => z.compile(RECORD_SCHEMAS[collection])) as {
+  [Name in CollectionName]: z.ZodType<RecordOf<Name>>;
+};
 
 /** Throws a ZodError when `data` is neither a record of `collection` nor a tombstone. */
 export function parseStoredRecord<Name extends CollectionName>(
