@@ -22,6 +22,7 @@ function createProject(platform) {
     testEnvironment: '<rootDir>/test/phone/support/environment.js',
     setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.ts'],
     transform: {
+      '/node_modules/@?firebase/': '<rootDir>/test/phone/support/esbuildTransformer.js',
       ...preset.transform,
       ...Object.fromEntries(
         ['\\.mjs$', ...Object.keys(preset.transform).filter((key) => /\bts|\[jt\]/.test(key))].map(

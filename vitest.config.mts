@@ -6,11 +6,17 @@ export default defineConfig({
       {
         test: {
           name: 'unit',
-          include: [
-            '{domain,backend,mobile,dev,bench}/**/*.test.ts',
-            'test/{sync,memory}/**/*.test.ts',
-          ],
+          include: ['domain/**/*.test.ts', 'test/{sync,memory}/**/*.test.ts'],
           exclude: ['**/node_modules/**', '**/*.emulator.test.ts'],
+          // These files mock no module, so they can share the loaded ones.
+          isolate: false,
+          testTimeout: 120_000,
+        },
+      },
+      {
+        test: {
+          name: 'unit-isolated',
+          include: ['{backend,mobile,dev,bench}/**/*.test.ts'],
           testTimeout: 120_000,
         },
       },

@@ -18,7 +18,8 @@ const WRITE_BATCH_SIZE = 500;
 const MAX_ATTEMPT_COUNT = 40;
 
 async function sendRequest(method: string, url: string, attemptCount = 1): Promise<Response> {
-  const response = await fetch(url, { method });
+  // The emulator may close a kept-alive connection while a test blocks the event loop.
+  const response = await fetch(url, { method, headers: { Connection: 'close' } });
   // Firestore answers 409 while a trigger from the previous test still holds a lock.
   if (response.status === 409 && attemptCount < MAX_ATTEMPT_COUNT) {
     return sendRequest(method, url, attemptCount + 1);

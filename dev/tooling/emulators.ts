@@ -25,6 +25,7 @@ interface EmulatorOptions {
   dataDirectory?: string;
   /** Reloads the rules and functions when their source changes. */
   watchesSource?: boolean;
+  env?: Record<string, string>;
   onLine: (line: string) => void;
 }
 
@@ -42,7 +43,7 @@ export function getFileDirectory({
 
 const getExportDirectory = (dataDirectory: string) => path.join(dataDirectory, 'emulators');
 
-export function hasSavedData(dataDirectory: string): boolean {
+function hasSavedData(dataDirectory: string): boolean {
   return existsSync(path.join(getExportDirectory(dataDirectory), 'firebase-export-metadata.json'));
 }
 
@@ -111,6 +112,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<Service>
       TMPDIR: mkdtempSync(path.join(tmpdir(), 'sampan-')),
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
       SAMPAN_FILE_DIRECTORY: getFileDirectory(options),
+      ...options.env,
     },
     readyPattern: /All emulators ready/,
     onLine,

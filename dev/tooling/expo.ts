@@ -11,10 +11,14 @@ export const EXPO_COMMAND = resolveProjectPath('node_modules/.bin/expo');
 const IMMUTABLE_HEADER = { key: 'Cache-Control', value: 'max-age=31536000, immutable' };
 
 /** Exports an optimized web build of the Expo project in `projectDirectory`. Logs go to stderr. */
-export function exportWebApp(projectDirectory: string, outputDirectory: string): Promise<void> {
+export function exportWebApp(
+  projectDirectory: string,
+  outputDirectory: string,
+  extraArgs: readonly string[] = [],
+): Promise<void> {
   return runProcess(
     EXPO_COMMAND,
-    ['export', '--platform', 'web', '--output-dir', outputDirectory],
+    ['export', '--platform', 'web', '--output-dir', outputDirectory, ...extraArgs],
     {
       cwd: projectDirectory,
       stdout: process.stderr,

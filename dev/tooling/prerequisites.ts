@@ -5,6 +5,8 @@ import which from 'which';
 
 const MIN_JAVA_VERSION = 17;
 const CHROMIUM_COMMANDS = [
+  // First, because it starts no browser interface for each test.
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',

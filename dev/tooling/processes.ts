@@ -51,7 +51,7 @@ export interface Service {
 
 const runningServices = new Set<Service>();
 
-export async function stopAllServices(): Promise<void> {
+async function stopAllServices(): Promise<void> {
   await Promise.all([...runningServices].map((service) => service.stop()));
 }
 

@@ -7,7 +7,15 @@ import {
   buildServiceRecord,
 } from '../../dev/sample/recordBuilders';
 import { connectClient } from '../support/client';
-import { amy, ben, listLiveRecords, manager, readRecord, server } from '../support/server';
+import {
+  amy,
+  ben,
+  listLiveRecords,
+  manager,
+  readRecord,
+  resetServer,
+  server,
+} from '../support/server';
 import { createFollowUp, updateCustomer, updateEntry } from '../sync/support/payloads';
 import {
   chooseOption,
@@ -191,26 +199,30 @@ test('follow-ups beyond the window need a connection, and then page in', async (
 test('a queue of 1,000 edits drains in order while the app stays usable', async ({ openApp }) => {
   // Each step below has its own timeout, so a slow machine passes and a stalled queue fails.
   test.setTimeout(0);
+  // The emulator runs closed pages' listeners at each write until their accounts are gone.
+  const owner = { ...amy, id: 'queue-owner' };
+  await resetServer([owner]);
+  const customer = buildCustomer({ id: 'lee', name: '李小明', ownerId: owner.id });
   const entry = buildScheduleEntry({
     id: 'entry',
     title: 'Lunch',
-    ownerId: amy.id,
+    ownerId: owner.id,
     start: Date.now(),
   });
   const payloads = Array.from({ length: 1000 }, (_, index) =>
     updateEntry(entry.id, { location: `Room ${index}` }),
   );
-  await server.insertRecords({ scheduleEntries: [entry] });
-  const page = await openApp(amy);
-  await goOffline(page, amy);
-  const editIds = await storePendingEdits(page, amy, payloads);
+  await server.insertRecords({ customers: [customer], scheduleEntries: [entry] });
+  const page = await openApp(owner);
+  await goOffline(page, owner);
+  const editIds = await storePendingEdits(page, owner, payloads);
   await page.reload();
   await expect(getBanner(page)).toContainText('1,000 edits waiting');
 
   await reconnectFirebase(page);
   await expect(getBanner(page)).toContainText('Sending your edits');
-  await page.getByPlaceholder('Name, company or phone').fill(chan.name);
-  await openCustomer(page, chan);
+  await page.getByPlaceholder('Name, company or phone').fill(customer.name);
+  await openCustomer(page, customer);
   await addFollowUp(page, NOTE);
   await expect(getBanner(page)).toContainText('Sending your edits');
 
@@ -220,7 +232,7 @@ test('a queue of 1,000 edits drains in order while the app stays usable', async 
   }
   await expect.poll(listServerNotes).toEqual([NOTE]);
   const receipts = await server.database.queryDocuments({
-    collection: `staff/${amy.id}/receipts`,
+    collection: `staff/${owner.id}/receipts`,
     orderBy: [['createdAt', 'asc']],
     limit: 1000,
   });

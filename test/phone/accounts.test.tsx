@@ -169,7 +169,7 @@ describe('sign-in', () => {
 
 test('the blocking update dialog opens this platform’s store', async () => {
   const storeUrls = { ios: 'https://store.example/ios', android: 'https://store.example/android' };
-  seedServer({
+  await seedServer({
     appConfig: [
       {
         id: 'current',

@@ -11,9 +11,9 @@ import { seedServer } from './support/seedServer';
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-beforeAll(() => {
+beforeAll(async () => {
   connectFileSystemMock();
-  seedServer({});
+  await seedServer({});
 });
 afterEach(resetDevice);
 

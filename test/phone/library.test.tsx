@@ -16,9 +16,9 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const VIDEO_URL = 'https://videos.example/intro.mp4';
 
-beforeAll(() => {
+beforeAll(async () => {
   connectFileSystemMock();
-  seedServer({
+  await seedServer({
     categories: [
       buildCategory({ id: 'sales', kind: 'video', name: 'Sales', order: 0 }),
       buildCategory({ id: 'forms', kind: 'document', name: 'Forms', order: 0 }),

@@ -21,6 +21,8 @@ runWithServices(async () => {
     host: LOOPBACK_HOST,
     ports: TEST_PORTS,
     watchesSource: !command,
+    // In a run this short, Java's optimizing compiler uses more processor time than it saves.
+    env: { JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC' },
     onLine: (line) => appendFileSync(logFile, `${line}\n`),
   });
   console.error(`The test emulators are ready. Their output goes to ${logFile}`);

@@ -1,9 +1,14 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const { require: requireTypeScript } = require('tsx/cjs/api');
 
-/** Keeps Node's networking, which the presets replace, so that tests can reach the emulators. */
-module.exports = class NetworkEnvironment extends ReactNativeEnvironment {
+// Loaded here, outside Jest's sandbox, because the Admin SDK does not load under the presets.
+const { resetServer, server } = requireTypeScript('../../support/server.ts', __filename);
+
+/** Lets tests reach the emulators: the presets replace Node's networking. */
+module.exports = class EmulatorEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
     this.global.nodeNetworking = { fetch, Headers, Request, Response };
+    this.global.emulatorAdmin = { resetServer, insertRecords: server.insertRecords };
   }
 };
