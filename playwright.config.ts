@@ -3,8 +3,6 @@ import { defineConfig } from '@playwright/test';
 import { getChromiumOptions } from './dev/tooling/prerequisites';
 import { APP_URL } from './test/support/testPorts';
 
-const { executablePath, args } = getChromiumOptions();
-
 export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: './test/e2e/support/globalSetup.ts',
@@ -22,7 +20,6 @@ export default defineConfig({
     timezoneId: 'Asia/Hong_Kong',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    // Emulating a GPU on a machine without one costs more than software rendering.
-    launchOptions: { executablePath, args: [...args, '--disable-gpu'] },
+    launchOptions: getChromiumOptions(),
   },
 });

@@ -37,7 +37,12 @@ export function findChromium(): string {
 export function getChromiumOptions() {
   return {
     executablePath: findChromium(),
-    args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1', '--no-proxy-server'],
+    args: [
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+      '--no-proxy-server',
+      // Emulating a GPU on a machine without one costs more than software rendering.
+      '--disable-gpu',
+    ],
   };
 }
 

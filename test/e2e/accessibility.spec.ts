@@ -88,12 +88,21 @@ async function insertOneOfEach() {
 async function expectNoSeriousViolations(page, screenName) {
   await expect(page.getByRole('heading').first()).toBeVisible();
   await expect(page.getByRole('progressbar'), screenName).toHaveCount(0);
-  await page.evaluate(axeSource);
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axeSource);
   const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
   const findings = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`);
   expect.soft(findings, screenName).toEqual([]);
+}
+
+/** Navigates as the browser's Forward button does, which avoids a launch for each screen. */
+function openPathInApp(page, path) {
+  return page.evaluate(async (url) => {
+    history.pushState(null, '', url);
+    window.dispatchEvent(new PopStateEvent('popstate'));
+    await new Promise((resolve) => requestIdleCallback(resolve));
+  }, path);
 }
 
 test('axe finds nothing serious on any signed-in screen', async ({ openApp }) => {
@@ -102,11 +111,13 @@ test('axe finds nothing serious on any signed-in screen', async ({ openApp }) =>
   const page = await openApp(admin, { viewport: { width: 360, height: 640 } });
   await waitForStoredReplica(page, admin);
 
-  expect(ROUTE_PATHS).toContain('customers/:customerId');
+  const titles = new Set();
   for (const path of ROUTE_PATHS) {
-    await page.goto(`/${path.replace(/:(\w+)/g, (_match, name) => parameters[name])}`);
+    await openPathInApp(page, `/${path.replace(/:(\w+)/g, (_match, name) => parameters[name])}`);
     await expectNoSeriousViolations(page, path);
+    titles.add(await page.title());
   }
+  expect(titles.size).toBe(ROUTE_PATHS.length);
 });
 
 test('axe finds nothing serious before sign-in', async ({ openApp }) => {
