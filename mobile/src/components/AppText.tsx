@@ -1,7 +1,7 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { MAX_FONT_SCALE, tones, typography, type Tone } from '../config/theme';
-import { createStyleMap } from './styleMap';
+import { createStyleMap } from '../config/styleMap';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;

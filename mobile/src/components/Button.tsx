@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, type ViewStyle } from 'react-native';
 
+import { createStyleMap } from '../config/styleMap';
 import {
   colors,
   getTintStyle,
@@ -27,6 +28,8 @@ const VARIANTS = {
   text: { tone: 'accentOnTint', style: {} },
 } satisfies Record<string, { tone: Tone; style: ViewStyle }>;
 
+const variantStyles = createStyleMap(VARIANTS, ({ style }) => style);
+
 export type ButtonVariant = keyof typeof VARIANTS;
 
 interface ButtonProps {
@@ -44,14 +47,14 @@ interface ButtonProps {
 
 export function Button(props: ButtonProps) {
   const { label, accessibleName, variant = 'primary', icon, isBusy, disabled, fill } = props;
-  const { tone, style } = VARIANTS[variant];
+  const { tone } = VARIANTS[variant];
   return (
     <Touchable
       aria-label={accessibleName ?? label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       onPress={() => props.onPress()}
-      style={[styles.button, styles.labelled, style, fill && styles.fill]}
+      style={[styles.button, styles.labelled, variantStyles[variant], fill && styles.fill]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={tones[tone]} />}
       {icon && !isBusy && <Icon name={icon} tone={tone} size={18} />}
@@ -69,12 +72,12 @@ type StackedButtonProps = Pick<ButtonProps, 'label' | 'onPress' | 'accessibleNam
 /** An icon above a short label. Up to four share a row in equal parts. */
 export function StackedButton(props: StackedButtonProps) {
   const { label, accessibleName, variant = 'primary', icon } = props;
-  const { tone, style } = VARIANTS[variant];
+  const { tone } = VARIANTS[variant];
   return (
     <Touchable
       aria-label={accessibleName ?? label}
       onPress={() => props.onPress()}
-      style={[styles.stacked, style]}
+      style={[styles.stacked, variantStyles[variant]]}
     >
       <Icon name={icon} tone={tone} />
       <AppText
@@ -94,13 +97,13 @@ type IconButtonProps = Pick<ButtonProps, 'label' | 'onPress' | 'variant' | 'disa
 };
 
 export function IconButton({ label, icon, onPress, variant = 'text', disabled }: IconButtonProps) {
-  const { tone, style } = VARIANTS[variant];
+  const { tone } = VARIANTS[variant];
   return (
     <Touchable
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.button, style]}
+      style={[styles.button, variantStyles[variant]]}
     >
       <Icon name={icon} tone={tone} size={22} />
     </Touchable>

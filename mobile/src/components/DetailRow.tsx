@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../config/theme';
@@ -6,7 +6,13 @@ import { AppText } from './AppText';
 import { layoutStyles, Row } from './Layout';
 
 /** A value that does not fit beside its label moves below it. */
-export function DetailRow({ label, value }: { label: string; value: ReactNode }) {
+export const DetailRow = memo(function DetailRow({
+  label,
+  value,
+}: {
+  label: string;
+  value: ReactNode;
+}) {
   return (
     <Row wrap gap="none" style={styles.row}>
       <AppText tone="muted" style={layoutStyles.grow}>
@@ -21,7 +27,7 @@ export function DetailRow({ label, value }: { label: string; value: ReactNode })
       )}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md, columnGap: spacing.lg },

@@ -1,7 +1,7 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { colors, spacing } from '../config/theme';
-import { createStyleMap } from './styleMap';
+import { createStyleMap } from '../config/styleMap';
 
 interface LayoutProps extends ViewProps {
   gap?: keyof typeof spacing | 'none';

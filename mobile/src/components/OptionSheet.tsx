@@ -87,7 +87,7 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>) {
           <SearchBar query={query} onChangeQuery={setQuery} />
           <RecordList
             data={options(query)}
-            scrollResetKey={query}
+            query={query}
             keyExtractor={({ value }) => String(value)}
             renderItem={({ item }) => renderOption(item)}
             ItemSeparatorComponent={Divider}

@@ -1,18 +1,20 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../config/theme';
 
 interface RecordListProps<Item> extends FlashListProps<Item> {
-  /** The list scrolls to its top when this value changes, as after a new search. */
-  scrollResetKey?: string;
+  /** The search text. The list scrolls to its top when it changes. */
+  query?: string;
 }
 
 // FlashList otherwise anchors the first visible row, which hides records inserted above it.
 const NO_SCROLL_ANCHORING = { disabled: true };
 /** FlashList's default on phones. Its browser default draws twice as far beyond the screen. */
 const DRAW_DISTANCE = 250;
+/** Each keystroke replaces every drawn row, so search results draw few ahead until they scroll. */
+const SEARCH_DRAW_DISTANCE = 25;
 
 export const getRecordId = ({ id }: { id: string }) => id;
 
@@ -20,19 +22,21 @@ function RowSeparator() {
   return <View style={styles.separator} />;
 }
 
-export function RecordList<Item>({ scrollResetKey, ...props }: RecordListProps<Item>) {
+export function RecordList<Item>({ query, ...props }: RecordListProps<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
   useEffect(() => {
     const list = listRef.current;
     if (list?.getAbsoluteLastScrollOffset()) list.scrollToOffset({ offset: 0, animated: false });
-  }, [scrollResetKey]);
+  }, [query]);
 
   return (
     <FlashList
       ref={listRef}
       ItemSeparatorComponent={RowSeparator}
       contentContainerStyle={styles.content}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={query && !isScrolled ? SEARCH_DRAW_DISTANCE : DRAW_DISTANCE}
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       {...props}

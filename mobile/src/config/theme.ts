@@ -1,3 +1,5 @@
+import { createStyleMap } from './styleMap';
+
 export const colors = {
   page: '#090d16',
   card: '#0f172a',
@@ -29,9 +31,15 @@ export const tones = {
 
 export type Tone = keyof typeof tones;
 
+const tintStyles = createStyleMap(tones, (color) => ({
+  backgroundColor: `${color}26`,
+  borderColor: `${color}59`,
+  borderWidth: 1,
+}));
+
 /** A 15% fill and a 35% border in one tone. */
 export function getTintStyle(tone: Tone) {
-  return { backgroundColor: `${tones[tone]}26`, borderColor: `${tones[tone]}59`, borderWidth: 1 };
+  return tintStyles[tone];
 }
 
 export const radii = { badge: 6, chip: 8, control: 12, row: 14, card: 16, sheet: 24 } as const;

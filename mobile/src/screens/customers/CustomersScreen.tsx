@@ -133,7 +133,7 @@ export function CustomersScreen() {
           data={customers}
           renderItem={renderRow}
           keyExtractor={getRecordId}
-          scrollResetKey={query}
+          query={query}
           ListHeaderComponent={header}
           ListEmptyComponent={emptyState}
         />

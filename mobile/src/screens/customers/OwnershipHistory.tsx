@@ -1,4 +1,5 @@
 import type { OwnershipEvent } from '@sampan/domain/customers/ownershipHistory';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
@@ -7,7 +8,11 @@ import { Column } from '../../components/Layout';
 import { useDateFormatter } from '../../config/dateFormat';
 import { useStaffNameLookup } from '../../store/staff';
 
-export function OwnershipHistory({ events }: { events: readonly OwnershipEvent[] }) {
+export const OwnershipHistory = memo(function OwnershipHistory({
+  events,
+}: {
+  events: readonly OwnershipEvent[];
+}) {
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormatter();
   const getStaffName = useStaffNameLookup();
@@ -46,4 +51,4 @@ export function OwnershipHistory({ events }: { events: readonly OwnershipEvent[]
       </DividedCard>
     </Section>
   );
-}
+});

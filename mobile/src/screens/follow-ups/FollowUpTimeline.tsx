@@ -1,7 +1,7 @@
 import type { Customer } from '@sampan/domain/customers/schema';
 import { NO_FOLLOW_UP_FILTERS } from '@sampan/domain/follow-ups/filters';
 import type { FollowUp } from '@sampan/domain/follow-ups/schema';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -21,7 +21,13 @@ import { InsetNote, MethodLabel, NextActionStrip } from './followUpParts';
 const INITIAL_ENTRY_COUNT = 5;
 const ENTRY_COUNT_STEP = 25;
 
-function TimelineEntry({ followUp, isLatest }: { followUp: FollowUp; isLatest: boolean }) {
+const TimelineEntry = memo(function TimelineEntry({
+  followUp,
+  isLatest,
+}: {
+  followUp: FollowUp;
+  isLatest: boolean;
+}) {
   const navigation = useAppNavigation();
   const { formatDateTime } = useDateFormatter();
   const getStaffName = useStaffNameLookup();
@@ -49,7 +55,7 @@ function TimelineEntry({ followUp, isLatest }: { followUp: FollowUp; isLatest: b
       {isLatest && nextActionAt !== null && <NextActionStrip nextActionAt={nextActionAt} />}
     </Touchable>
   );
-}
+});
 
 export function FollowUpTimeline({ customer }: { customer: Customer }) {
   const { t } = useTranslation();

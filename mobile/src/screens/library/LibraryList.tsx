@@ -88,7 +88,7 @@ export function LibraryList({ kind, onSelect, onAdd, searchAction, header }: Lib
         data={items}
         renderItem={({ item }) => <LibraryRow item={item} onPress={() => onSelect(item)} />}
         keyExtractor={getRecordId}
-        scrollResetKey={query}
+        query={query}
         ListHeaderComponent={filters}
         ListEmptyComponent={
           <ListEmptyState collection={ITEM_COLLECTIONS[kind]} isFiltered={isSearching}>

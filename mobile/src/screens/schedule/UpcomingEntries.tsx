@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -8,7 +9,11 @@ import { useAppNavigation } from '../../navigation/routeTypes';
 import { useScheduleEntries } from '../../store/schedule';
 import { EntryRow } from './EntryRow';
 
-export function UpcomingEntries({ customerId }: { customerId: string }) {
+export const UpcomingEntries = memo(function UpcomingEntries({
+  customerId,
+}: {
+  customerId: string;
+}) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const now = useCurrentMinute();
@@ -36,4 +41,4 @@ export function UpcomingEntries({ customerId }: { customerId: string }) {
       </Column>
     </Section>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -8,7 +9,11 @@ import { useAppNavigation } from '../../navigation/routeTypes';
 import { useSortedServices } from '../../store/serviceRecords';
 import { ServiceRow } from './ServiceRow';
 
-export function CustomerServices({ customerId }: { customerId: string }) {
+export const CustomerServices = memo(function CustomerServices({
+  customerId,
+}: {
+  customerId: string;
+}) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const today = useToday();
@@ -34,4 +39,4 @@ export function CustomerServices({ customerId }: { customerId: string }) {
       </Column>
     </Section>
   );
-}
+});

@@ -48,7 +48,7 @@ export function ServicesScreen() {
         data={services}
         keyExtractor={getRecordId}
         renderItem={({ item }) => <ServiceRow service={item} today={today} />}
-        scrollResetKey={query}
+        query={query}
         ListHeaderComponent={
           <FilterBar
             resultSummary={t('services.count', { count: services.length })}

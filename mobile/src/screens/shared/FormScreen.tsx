@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -26,8 +26,10 @@ export function FormScreen<Input extends FieldValues, Output>(
     reasonMessages,
     showsErrorInline: true,
   });
+  // `form.formState` would render every field again.
+  const { errors } = useFormState({ control: form.control });
   // The invalid field may be scrolled out of view.
-  const hasInvalidField = Object.keys(form.formState.errors).length > 0;
+  const hasInvalidField = Object.keys(errors).length > 0;
   const errorMessage = hasInvalidField ? t('errors.invalidFields') : submit.errorMessage;
 
   return (

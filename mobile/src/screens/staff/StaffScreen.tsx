@@ -75,7 +75,7 @@ export function StaffScreen() {
         data={members}
         renderItem={renderRow}
         keyExtractor={getRecordId}
-        scrollResetKey={query}
+        query={query}
         // The list includes the viewer, so only a search can empty it.
         ListEmptyComponent={<ListEmptyState collection="staff" isFiltered />}
       />
