@@ -2,6 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { DAY_MS } from '@sampan/domain/time/durations';
 import { toCalendarDate, toInstant } from '@sampan/domain/time/hongKongTime';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { Linking, Modal, Platform } from 'react-native';
 
 import { buildCustomer, buildScheduleEntry } from '../../dev/sample/recordBuilders';
@@ -116,6 +117,20 @@ test('when notifications are denied, Me links to the system settings', async () 
   await pressButton('Open settings');
 
   expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test('the notification settings link to the exact-alarm permission on Android only', async () => {
+  await launchAs(amy);
+  await openTab('Me');
+  await pressButton('Notification settings');
+  await screen.findAllByRole('switch');
+
+  const button = screen.queryByRole('button', { name: 'Alarm settings' });
+  if (button) await user.press(button);
+
+  expect(startActivityAsync.mock.calls.map(([action]) => action)).toEqual(
+    Platform.OS === 'android' ? ['android.settings.REQUEST_SCHEDULE_EXACT_ALARM'] : [],
+  );
 });
 
 test('the quick log is waiting after the app was killed during a call', async () => {

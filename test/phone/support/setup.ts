@@ -1,5 +1,5 @@
 import { configure } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import XMLHttpRequest from 'xhr2';
 
 for (const [name, value] of Object.entries({ ...globalThis.nodeNetworking, XMLHttpRequest })) {
@@ -11,6 +11,9 @@ configure({ asyncUtilTimeout: 30_000 });
 beforeAll(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// The preset leaves Android's API level undefined.
+if (Platform.OS === 'android') Object.defineProperty(Platform, 'Version', { value: 34 });
 
 // Only native modules are mocked.
 jest.mock('@react-native-async-storage/async-storage', () =>

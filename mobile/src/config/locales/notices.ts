@@ -10,6 +10,8 @@ export const noticeMessages = defineMessages({
     emptyHint: 'Reminders, schedule changes and new customers appear here for 30 days.',
     settings: 'Notification settings',
     off: 'Notifications off',
+    exactAlarmHint: 'Allow “Alarms & reminders”, or reminders may ring late.',
+    openAlarmSettings: 'Alarm settings',
     offHint: 'Reminders still appear in the Schedule tab.',
     browserSettingsHint:
       'Allow notifications in this site’s settings, beside the browser’s address bar.',
@@ -31,6 +33,8 @@ export const noticeMessages = defineMessages({
     emptyHint: '提醒、日程變動及新客戶的通知會在這裏保留 30 日。',
     settings: '通知設定',
     off: '通知已關閉',
+    exactAlarmHint: '請允許「鬧鐘和提醒」，否則提醒可能會延遲。',
+    openAlarmSettings: '鬧鐘設定',
     offHint: '提醒仍會在「日程」顯示。',
     browserSettingsHint: '請在瀏覽器網址列旁的網站設定中允許通知。',
     openSettings: '開啟設定',

@@ -8,6 +8,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { useMutedNoticeGroups } from '../../store/notices';
 import { useSession } from '../../store/session/hooks';
 import { useAction } from '../shared/useAction';
+import { ExactAlarmCallout } from './ExactAlarmCallout';
 import { NotificationsOffCallout } from './NotificationsOffCallout';
 
 export function NotificationSettingsScreen() {
@@ -24,6 +25,7 @@ export function NotificationSettingsScreen() {
   return (
     <ScrollScreen>
       <NotificationsOffCallout />
+      <ExactAlarmCallout />
       <DividedCard>
         {NOTICE_GROUPS.map((group) => (
           <SwitchRow
