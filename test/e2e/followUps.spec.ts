@@ -1,8 +1,10 @@
+import { mergeCustomersContract } from '@sampan/domain/merge/mergeCustomers';
 import { DAY_MS } from '@sampan/domain/time/durations';
 import { toCalendarDate } from '@sampan/domain/time/hongKongTime';
 
 import { buildCustomer, buildFollowUp } from '../../dev/sample/recordBuilders';
-import { amy, ben, manager, readRecord, server } from '../support/server';
+import { connectClient } from '../support/client';
+import { amy, ben, listLiveRecords, manager, readRecord, server } from '../support/server';
 import {
   chooseOption,
   getButton,
@@ -168,4 +170,26 @@ test('deleting the newest follow-up moves the last follow-up date back', async (
   await expect
     .poll(() => readRecord('customers', chan.id))
     .toMatchObject({ lastFollowUpId: 'first' });
+});
+
+test('a note whose customer is merged while it is typed goes to the survivor', async ({
+  openApp,
+}) => {
+  await server.insertRecords({ customers: [chan, alice] });
+  const page = await openApp(amy);
+  await page.goto(`/follow-ups/new?customerId=${alice.id}`);
+  await getField(page, 'Note').fill('Wants a quote');
+  const { callFunction } = await connectClient(manager);
+  await callFunction(mergeCustomersContract.name, {
+    survivorId: chan.id,
+    duplicateId: alice.id,
+    fieldsFromDuplicate: [],
+  });
+  await expect(page.getByRole('button', { name: /^Customer.*陳大文/ })).toBeVisible();
+
+  await getButton(page, 'Save').click();
+
+  await expect
+    .poll(() => listLiveRecords('followUps'))
+    .toMatchObject([{ customerId: chan.id, note: 'Wants a quote' }]);
 });

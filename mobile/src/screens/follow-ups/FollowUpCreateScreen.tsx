@@ -13,8 +13,8 @@ import { showToast } from '../../components/Toast';
 import { useDateFormatter } from '../../config/dateFormat';
 import { useAppNavigation, useRouteParams } from '../../navigation/routeTypes';
 import { generateId } from '../../services/device/generateId';
-import { useRecord } from '../../store/records';
 import { useSession } from '../../store/session/hooks';
+import { useResolvedCustomer } from '../../store/useResolvedCustomer';
 import { CustomerField } from '../shared/customerPickers';
 import { FormField } from '../shared/formFields';
 import { FormScreen } from '../shared/FormScreen';
@@ -50,7 +50,7 @@ export function FollowUpCreateScreen() {
     },
   });
   const { control } = form;
-  const customer = useRecord('customers', useWatch({ control, name: 'customerId' }));
+  const customer = useResolvedCustomer(useWatch({ control, name: 'customerId' }));
 
   const offerScheduleEntry = (date: CalendarDate) =>
     confirm({
@@ -87,7 +87,13 @@ export function FollowUpCreateScreen() {
   return (
     <FormScreen form={form} onSubmit={createFollowUp} isDraftRestored={isDraftRestored}>
       <FormField control={control} name="customerId">
-        {(field) => <CustomerField {...field} onChange={(id) => field.onChange(id ?? '')} />}
+        {(field) => (
+          <CustomerField
+            {...field}
+            value={customer?.id ?? field.value}
+            onChange={(id) => field.onChange(id ?? '')}
+          />
+        )}
       </FormField>
       <FollowUpFormFields
         control={control}
