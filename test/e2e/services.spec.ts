@@ -127,3 +127,18 @@ test("completing a yearly service offers next year's once", async ({ openApp }) 
   const services = await listLiveRecords('serviceRecords');
   expect(services.filter(({ dueDate }) => dueDate === '2028-03-01')).toHaveLength(1);
 });
+
+test("next year's service goes to whoever renews it when its owner is disabled", async ({
+  openApp,
+}) => {
+  await server.firestore.doc(`staff/${amy.id}`).update({ active: false });
+  const page = await openApp(ben);
+  await page.goto('/services/return');
+
+  await saveStatus(page, 'Completed');
+  await getButton(page, 'Add next year’s').click();
+
+  await expect
+    .poll(() => readRecord('serviceRecords', 'return_renewal1'))
+    .toMatchObject({ ownerId: ben.id });
+});

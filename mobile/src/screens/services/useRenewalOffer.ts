@@ -9,7 +9,7 @@ import { useSession } from '../../store/session/hooks';
 /** Returns a function to call after a service was completed. It offers next year's, unless that exists. */
 export function useRenewalOffer() {
   const { t } = useTranslation();
-  const { engine } = useSession();
+  const { engine, actor } = useSession();
   const { formatDate } = useDateFormatter();
   const confirm = useConfirm();
 
@@ -17,7 +17,9 @@ export function useRenewalOffer() {
     const { tables, overlay } = engine.getState();
     const service = tables.serviceRecords.get(serviceId);
     if (!service?.repeatsYearly) return;
-    const renewal = buildRenewal(service);
+    const ownerId =
+      tables.staff.get(service.ownerId)?.active === false ? actor.id : service.ownerId;
+    const renewal = buildRenewal({ ...service, ownerId });
     if (overlay.getRecord('serviceRecords', renewal.recordId)) return;
 
     const isAccepted = await confirm({
