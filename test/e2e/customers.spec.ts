@@ -224,3 +224,16 @@ test('deleting a customer counts and removes its follow-ups', async ({ openApp }
   await expect(getText(page, 'No customers yet')).toBeVisible();
   await expect.poll(() => listLiveRecords('followUps')).toEqual([]);
 });
+
+test('a tap on the open tab scrolls its list back to Today', async ({ openApp }) => {
+  const customers = Array.from({ length: 20 }, (_, index) => ({ ...lai, id: `lai-${index}` }));
+  await server.insertRecords({ customers });
+  const page = await openApp(amy);
+  await getItems(page, 'customer-row').first().hover();
+  await page.mouse.wheel(0, 1000);
+  await expect(getItems(page, 'today-block')).not.toBeInViewport();
+
+  await openTab(page, 'Customers');
+
+  await expect(getItems(page, 'today-block')).toBeInViewport();
+});

@@ -1,5 +1,7 @@
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { NavigationContext, type ParamListBase } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../config/theme';
@@ -29,6 +31,15 @@ export function RecordList<Item>({ query, ...props }: RecordListProps<Item>) {
     const list = listRef.current;
     if (list?.getAbsoluteLastScrollOffset()) list.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
+
+  // Not `useScrollToTop`, which throws for a list in a sheet outside any screen.
+  const navigation = useContext(NavigationContext) as
+    BottomTabNavigationProp<ParamListBase> | undefined;
+  useEffect(
+    () =>
+      navigation?.addListener('tabPress', () => listRef.current?.scrollToTop({ animated: true })),
+    [navigation],
+  );
 
   return (
     <FlashList

@@ -15,17 +15,21 @@ const Tabs = createBottomTabNavigator<TabParams>();
 
 function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
+  const activeRoute = state.routes[state.index];
+  const emitActiveTabPress = () =>
+    navigation.emit({ type: 'tabPress', target: activeRoute?.key, canPreventDefault: true });
+
   return (
     <View role="tablist" style={styles.bar}>
       {listRoutes(TAB_ROUTES).map(([name, { icon, tone, getTitle }]) => {
-        const isActive = state.routes[state.index]?.name === name;
+        const isActive = activeRoute?.name === name;
         return (
           <Touchable
             key={name}
             role="tab"
             aria-label={getTitle(t)}
             aria-selected={isActive}
-            onPress={() => navigation.navigate(name)}
+            onPress={isActive ? emitActiveTabPress : () => navigation.navigate(name)}
             style={styles.tab}
           >
             <View style={[styles.iconBox, isActive && getTintStyle(tone)]}>
