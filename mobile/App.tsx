@@ -13,7 +13,7 @@ import { reportError } from './src/services/reportError';
 import { UpdateCheckerContext } from './src/store/app-version/hooks';
 import { UpdateChecker } from './src/store/app-version/UpdateChecker';
 import { createAppI18n } from './src/store/language';
-import { ServicesContext } from './src/store/services';
+import { ServicesContext } from './src/store/appServices';
 import { SessionControllerContext } from './src/store/session/hooks';
 import { SessionController } from './src/store/session/SessionController';
 

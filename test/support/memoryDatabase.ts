@@ -6,7 +6,7 @@ import {
   type DocumentData,
 } from '@sampan/domain/records/documentCodec';
 import type { DocumentWrite } from '@sampan/domain/records/writes';
-import { SerialExecutor } from '@sampan/mobile/src/services/sync/timing';
+import { SerialExecutor } from '@sampan/mobile/src/services/SerialExecutor';
 
 import { MemoryCollection } from './memoryCollection';
 

@@ -3,7 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import { MAX_FONT_SCALE, tones, typography, type Tone } from '../config/theme';
 import { createStyleMap } from '../config/styleMap';
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
   tone?: Tone;
 }

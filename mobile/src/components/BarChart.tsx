@@ -6,7 +6,7 @@ import { Card } from './Card';
 import { layoutStyles, Row } from './Layout';
 import { Touchable } from './Touchable';
 
-export interface Bar {
+interface Bar {
   label: string;
   value: number;
   /** Replaces the number as the bar's text. */

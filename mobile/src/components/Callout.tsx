@@ -41,3 +41,8 @@ const styles = StyleSheet.create({
   // An action that needs more than the remaining width moves below the message.
   message: { flexBasis: '62%', paddingHorizontal: spacing.sm + 2, paddingVertical: spacing.sm },
 });
+
+/** Renders nothing without a `message`. */
+export function ErrorCallout({ message }: { message: string | undefined }) {
+  return message === undefined ? null : <Callout tone="danger" message={message} />;
+}

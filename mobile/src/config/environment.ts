@@ -3,7 +3,7 @@ export interface FirebaseSettings {
   projectId: string;
 }
 
-export type Environment = { firebase: FirebaseSettings } | { missingVariables: string[] };
+type Environment = { firebase: FirebaseSettings } | { missingVariables: string[] };
 
 /** Expo inlines each `process.env.EXPO_PUBLIC_*` expression at build time. */
 export function readEnvironment(): Environment {

@@ -5,11 +5,11 @@ import type { TFunction } from 'i18next';
 import type { IconName } from '../components/Icon';
 import type { ScreenParams } from './routeTypes';
 
-export type ParameterlessRoute = {
+type ParameterlessRoute = {
   [Name in keyof ScreenParams]: undefined extends ScreenParams[Name] ? Name : never;
 }[keyof ScreenParams];
 
-export interface MenuItem {
+interface MenuItem {
   route: ParameterlessRoute;
   label: string;
   icon: IconName;

@@ -6,7 +6,7 @@ import {
   setPasswordFromLink,
   verifyPasswordLink,
 } from '../services/firebase/authentication';
-import { useServices } from './services';
+import { useServices } from './appServices';
 
 /** The mailed, single-use links of invitations and forgotten passwords. They need no sign-in. */
 export function usePasswordLinks() {

@@ -33,7 +33,7 @@ export function useHasUnsentEdit(collection: CollectionName, id: string): boolea
   );
 }
 
-export type MissingRecordStatus = 'loading' | 'needsConnection' | 'notFound';
+type MissingRecordStatus = 'loading' | 'needsConnection' | 'notFound';
 
 /** Why a record is absent from the tables. It is fetched if it may lie beyond the window. */
 export function useMissingRecordStatus(

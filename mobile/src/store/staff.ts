@@ -1,3 +1,4 @@
+import { buildSearchKey, createSearchMatcher } from '@sampan/domain/search/searchTerms';
 import type { Staff } from '@sampan/domain/staff/schema';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,14 @@ const sortByName = createSortedListSelector<Staff>((first, second) =>
 /** Includes disabled staff. */
 export function useStaffList(): readonly Staff[] {
   return sortByName(useTable('staff'));
+}
+
+export function searchStaff<Member extends Staff>(
+  staff: readonly Member[],
+  query: string,
+): Member[] {
+  const isMatch = createSearchMatcher(query);
+  return staff.filter(({ displayName, email }) => isMatch(buildSearchKey([displayName, email])));
 }
 
 export function useStaffNameLookup(): (staffId: string) => string {

@@ -1,5 +1,4 @@
 import { RequestRejectedError } from '@sampan/domain/api/callable';
-import { buildSearchKey, createSearchMatcher } from '@sampan/domain/search/searchTerms';
 import { createStaffContract, type NewStaff } from '@sampan/domain/staff/api';
 import type { Staff } from '@sampan/domain/staff/schema';
 import { useMemo } from 'react';
@@ -36,13 +35,6 @@ export function useStaffMembers(): StaffMember[] {
       ...members.filter((member) => !member.active && !needsHandOver(member)),
     ];
   }, [staffList, customers]);
-}
-
-export function searchStaffMembers(members: StaffMember[], query: string): StaffMember[] {
-  const matchesQuery = createSearchMatcher(query);
-  return members.filter(({ displayName, email }) =>
-    matchesQuery(buildSearchKey([displayName, email])),
-  );
 }
 
 export function useInvitations() {

@@ -1,12 +1,10 @@
-import { ACCOUNT_DISABLED, RequestRejectedError } from '@sampan/domain/api/callable';
 import type { DownloadContract, UploadContract } from '@sampan/domain/api/transfer';
 import { useEffect, useRef, useState } from 'react';
 import type * as z from 'zod';
 
 import type { PickedFile, SavedFile } from '../services/device/files/types';
 import { downloadFile, uploadFile, type TransferOptions } from '../services/firebase/fileTransfers';
-import { RemoteUnavailableError } from '../services/sync/errors';
-import { useServices } from './services';
+import { useServices } from './appServices';
 import { useSession } from './session/hooks';
 
 /**
@@ -15,7 +13,7 @@ import { useSession } from './session/hooks';
  */
 export function useFileTransfer() {
   const { firebase } = useServices();
-  const { engine } = useSession();
+  const { runOnlineRequest } = useSession();
   const [progress, setProgress] = useState<number>();
   const controllerRef = useRef<AbortController>(undefined);
   useEffect(() => () => controllerRef.current?.abort(), []);
@@ -24,15 +22,12 @@ export function useFileTransfer() {
     const controller = new AbortController();
     controllerRef.current = controller;
     try {
-      if (engine.getState().connectionStatus === 'offline') {
-        throw new RemoteUnavailableError('A file transfer needs a connection');
-      }
       setProgress(0);
-      return await transfer({ signal: controller.signal, onProgress: setProgress });
+      return await runOnlineRequest(() =>
+        transfer({ signal: controller.signal, onProgress: setProgress }),
+      );
     } catch (error) {
       if (controller.signal.aborted) return undefined;
-      const isDisabled = error instanceof RequestRejectedError && error.reason === ACCOUNT_DISABLED;
-      if (isDisabled || error instanceof RemoteUnavailableError) engine.syncNow();
       throw error;
     } finally {
       setProgress(undefined);

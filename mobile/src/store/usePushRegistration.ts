@@ -5,7 +5,7 @@ import * as z from 'zod';
 
 import { deviceNotifications } from '../services/device/notifications';
 import { withTimeout } from '../services/sync/timing';
-import { useServices } from './services';
+import { useServices } from './appServices';
 import { useLocalValue, useSession, useSignOutTask } from './session/hooks';
 import { useRemoteValue } from './useRemoteValue';
 

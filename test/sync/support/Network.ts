@@ -2,7 +2,7 @@ import { EventEmitter, once } from 'node:events';
 
 import { RemoteUnavailableError } from '@sampan/mobile/src/services/sync/errors';
 import type { RemoteStore } from '@sampan/mobile/src/services/sync/ports';
-import { SerialExecutor } from '@sampan/mobile/src/services/sync/timing';
+import { SerialExecutor } from '@sampan/mobile/src/services/SerialExecutor';
 
 import type { Random } from '../../../dev/sample/random';
 import { sleep, waitForever } from './time';

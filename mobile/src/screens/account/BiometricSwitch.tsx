@@ -6,7 +6,7 @@ import { Sheet, SheetBody } from '../../components/Sheet';
 import { SwitchRow } from '../../components/SwitchRow';
 import { showToast } from '../../components/Toast';
 import { reportError } from '../../services/reportError';
-import { useServices } from '../../store/services';
+import { useServices } from '../../store/appServices';
 import { useLockState, useSessionController } from '../../store/session/hooks';
 import { useAction } from '../shared/useAction';
 import { RepeatSignInForm } from './RepeatSignInForm';

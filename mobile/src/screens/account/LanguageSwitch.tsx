@@ -5,7 +5,7 @@ import type { Option } from '../../components/options';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useLocale } from '../../config/i18n';
 import { saveLanguage } from '../../store/language';
-import { useServices } from '../../store/services';
+import { useServices } from '../../store/appServices';
 import { useAction } from '../shared/useAction';
 
 // Each language is named in itself, so that a person who cannot read the current one finds theirs.

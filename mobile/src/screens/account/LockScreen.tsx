@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
+import { Callout, ErrorCallout } from '../../components/Callout';
 import type { BiometricResult } from '../../services/device/biometrics';
 import { useLockState, useProfile, useSessionController } from '../../store/session/hooks';
 import { useAction } from '../shared/useAction';
@@ -39,7 +39,7 @@ export function LockScreen() {
         <Callout message={t(`account.lock.reasons.${passwordRequiredReason}`)} />
       ) : (
         <>
-          {errorMessage !== undefined && <Callout tone="danger" message={errorMessage} />}
+          <ErrorCallout message={errorMessage} />
           <Button
             variant={prefersPassword ? 'secondary' : 'primary'}
             icon="finger-print"

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
+import { ErrorCallout } from '../../components/Callout';
 import { useSessionController } from '../../store/session/hooks';
 import { PasswordField } from './PasswordField';
 import { useAuthAction } from './useAuthAction';
@@ -38,7 +38,7 @@ export function RepeatSignInForm({ onSignedIn }: { onSignedIn?: () => void }) {
         enterKeyHint="go"
         onSubmitEditing={() => signIn.run()}
       />
-      {signIn.errorMessage !== undefined && <Callout tone="danger" message={signIn.errorMessage} />}
+      <ErrorCallout message={signIn.errorMessage} />
       <Button label={t('account.signIn')} isBusy={signIn.isBusy} onPress={signIn.run} />
     </>
   );

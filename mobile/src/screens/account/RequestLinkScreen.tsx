@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
+import { Callout, ErrorCallout } from '../../components/Callout';
 import { useLocale } from '../../config/i18n';
 import { usePasswordLinks } from '../../store/passwordLinks';
 import { EMAIL_INPUT_PROPS, FormTextField } from '../shared/formFields';
@@ -50,9 +50,7 @@ export function RequestLinkScreen({ title, initialEmail = '', onClose }: Request
         enterKeyHint="send"
         onSubmitEditing={() => request.run()}
       />
-      {request.errorMessage !== undefined && (
-        <Callout tone="danger" message={request.errorMessage} />
-      )}
+      <ErrorCallout message={request.errorMessage} />
       {recipient !== undefined && (
         <Callout
           tone="success"

@@ -6,7 +6,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
+import { Callout, ErrorCallout } from '../../components/Callout';
 import { LoadingView } from '../../components/StateView';
 import { usePasswordLinks } from '../../store/passwordLinks';
 import { BrandedScreen } from './BrandedScreen';
@@ -66,9 +66,7 @@ export function SetPasswordScreen({ code, onClose }: { code: string; onClose: ()
         <FormProvider {...form}>
           <AccountEmailField email={email} />
           <NewPasswordFields />
-          {submission.errorMessage !== undefined && (
-            <Callout tone="danger" message={submission.errorMessage} />
-          )}
+          <ErrorCallout message={submission.errorMessage} />
           <Button
             label={t('account.link.setPassword')}
             isBusy={submission.isBusy}

@@ -7,7 +7,7 @@ import * as z from 'zod';
 import { useStore } from 'zustand';
 
 import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
+import { ErrorCallout } from '../../components/Callout';
 import { useSessionController } from '../../store/session/hooks';
 import { EMAIL_INPUT_PROPS, FormTextField } from '../shared/formFields';
 import { BrandedScreen } from './BrandedScreen';
@@ -54,7 +54,7 @@ export function SignInScreen({ onForgotPassword }: { onForgotPassword: (email: s
         enterKeyHint="go"
         onSubmitEditing={() => signIn.run()}
       />
-      {errorMessage !== undefined && <Callout tone="danger" message={errorMessage} />}
+      <ErrorCallout message={errorMessage} />
       <Button label={t('account.signIn')} isBusy={signIn.isBusy} onPress={signIn.run} />
       <Button
         variant="text"

@@ -7,7 +7,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
+import { Callout, ErrorCallout } from '../../components/Callout';
 import { ChipField } from '../../components/Chip';
 import { Row } from '../../components/Layout';
 import { createOptions } from '../../components/options';
@@ -41,7 +41,7 @@ function QuickLogForm({ quickLog, customer }: { quickLog: QuickLog; customer: Cu
 
   const footer = (
     <>
-      {save.errorMessage !== undefined && <Callout tone="danger" message={save.errorMessage} />}
+      <ErrorCallout message={save.errorMessage} />
       <Row wrap>
         <Button
           fill

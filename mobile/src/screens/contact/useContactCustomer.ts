@@ -42,7 +42,6 @@ export function useContactCustomer() {
       reportError(`open the ${channel} app`, error);
       setQuickLog(undefined);
       showToast(t('customers.contactFailed'), { tone: 'danger' });
-      return;
     }
   };
 }

@@ -4,7 +4,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/ConfirmProvider';
 import { showToast } from '../../components/Toast';
 import { useAppNavigation } from '../../navigation/routeTypes';
 import { useCoverage, useTable } from '../../store/records';
@@ -51,14 +51,13 @@ function DeletionDialog({ customer, onClose }: { customer: Customer; onClose: ()
   });
 
   return (
-    <Dialog
+    <ConfirmDialog
+      isDestructive
       title={t('customers.deleteTitle', { name: customer.name })}
       message={message}
-      onClose={onClose}
-    >
-      <Button fill variant="secondary" label={t('common.cancel')} onPress={onClose} />
-      <Button fill variant="danger" label={t('common.delete')} onPress={deletion.run} />
-    </Dialog>
+      confirmLabel={t('common.delete')}
+      onAnswer={(isConfirmed) => (isConfirmed ? deletion.run() : onClose())}
+    />
   );
 }
 

@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { Button, IconButton } from '../../components/Button';
-import { Callout } from '../../components/Callout';
+import { ErrorCallout } from '../../components/Callout';
 import { Sheet, SheetBody } from '../../components/Sheet';
 import { useLocale } from '../../config/i18n';
 import { shareSavedFile } from '../../services/device/files/savedFiles';
@@ -57,9 +57,7 @@ function ExportModal({ list, onClose }: { list: ExportedList; onClose: () => voi
     <Sheet title={t('export.title')} onClose={onClose}>
       <SheetBody>
         <AppText tone="secondary">{t('export.hint')}</AppText>
-        {exportList.errorMessage !== undefined && (
-          <Callout tone="danger" message={exportList.errorMessage} />
-        )}
+        <ErrorCallout message={exportList.errorMessage} />
         {progress !== undefined && (
           <TransferProgress label={t('export.preparing')} progress={progress} onCancel={cancel} />
         )}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
+import { ErrorCallout } from '../../components/Callout';
 import { Sheet, SheetBody } from '../../components/Sheet';
 import { useSession } from '../../store/session/hooks';
 import { useAction } from '../shared/useAction';
@@ -41,7 +41,7 @@ export function NextActionModal({
     <Sheet title={t('followUps.changeNextAction')} subtitle={customerName} onClose={onClose}>
       <SheetBody footer={<Button label={t('common.save')} onPress={save.run} />}>
         <NextActionField value={nextActionAt} onChange={setNextActionAt} />
-        {save.errorMessage !== undefined && <Callout tone="danger" message={save.errorMessage} />}
+        <ErrorCallout message={save.errorMessage} />
       </SheetBody>
     </Sheet>
   );

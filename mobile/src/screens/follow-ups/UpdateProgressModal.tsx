@@ -4,7 +4,7 @@ import { getStageChoiceTime, STAGES, type Stage } from '@sampan/domain/follow-up
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Callout } from '../../components/Callout';
+import { ErrorCallout } from '../../components/Callout';
 import { OptionRow } from '../../components/OptionSheet';
 import { Sheet, SheetBody } from '../../components/Sheet';
 import { useSession } from '../../store/session/hooks';
@@ -47,7 +47,7 @@ function StageOptions({ followUp, customer, onClose }: UpdateProgressProps) {
           />
         ))}
       </View>
-      {update.errorMessage !== undefined && <Callout tone="danger" message={update.errorMessage} />}
+      <ErrorCallout message={update.errorMessage} />
     </SheetBody>
   );
 }

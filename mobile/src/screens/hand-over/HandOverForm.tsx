@@ -7,7 +7,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
+import { ErrorCallout } from '../../components/Callout';
 import { DividedCard, Section } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { getRecordId } from '../../components/RecordList';
@@ -55,7 +55,7 @@ export function HandOverForm({ isBusy, errorMessage, onStart }: HandOverFormProp
 
   const footer = (
     <>
-      {problem !== undefined && <Callout tone="danger" message={problem} />}
+      <ErrorCallout message={problem} />
       <Button
         label={t('handOver.start')}
         isBusy={isBusy}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
+import { Callout, ErrorCallout } from '../../components/Callout';
 import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
 import { ScrollScreen } from '../../components/ScrollScreen';
@@ -53,7 +53,7 @@ export function HandOverScreen() {
         ) : (
           <>
             <Callout tone="warning" message={t('handOver.interrupted')} />
-            {errorMessage !== undefined && <Callout tone="danger" message={errorMessage} />}
+            <ErrorCallout message={errorMessage} />
             <Button
               label={t('handOver.resume')}
               onPress={() => run(() => resumeJob(unfinishedJobId))}

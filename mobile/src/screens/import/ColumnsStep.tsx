@@ -4,7 +4,7 @@ import { isManager } from '@sampan/domain/staff/policy';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
+import { Callout, ErrorCallout } from '../../components/Callout';
 import { DividedCard } from '../../components/Card';
 import { ChipField } from '../../components/Chip';
 import { createOptions } from '../../components/options';
@@ -14,7 +14,7 @@ import { useActor } from '../../store/session/hooks';
 import type { ImportDraft } from '../../store/useImportWizard';
 import { StaffField } from '../shared/staffPickers';
 import { ColumnRow } from './ColumnRow';
-import { StepError, StepHeading, type RequestStatus } from './stepParts';
+import { StepHeading, type RequestStatus } from './stepParts';
 
 interface ColumnsStepProps {
   status: RequestStatus;
@@ -49,7 +49,7 @@ export function ColumnsStep({
   const footer = (
     <>
       {!hasName && <Callout tone="warning" message={t('import.errors.noNameColumn')} />}
-      <StepError message={status.errorMessage} />
+      <ErrorCallout message={status.errorMessage} />
       <Button
         label={t('import.steps.preview')}
         isBusy={isBusy}

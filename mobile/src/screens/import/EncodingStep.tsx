@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
+import { Callout, ErrorCallout } from '../../components/Callout';
 import { PressableCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import type { InspectionOf } from '../../store/useImportWizard';
-import { StepError, StepHeading, type RequestStatus } from './stepParts';
+import { StepHeading, type RequestStatus } from './stepParts';
 
 interface EncodingStepProps {
   status: RequestStatus;
@@ -51,7 +51,7 @@ export function EncodingStep({
 
   const footer = (
     <>
-      <StepError message={status.errorMessage} />
+      <ErrorCallout message={status.errorMessage} />
       <Button
         variant="secondary"
         label={t('import.chooseAnotherFile')}

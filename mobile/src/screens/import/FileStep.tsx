@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
+import { Callout, ErrorCallout } from '../../components/Callout';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { StateView } from '../../components/StateView';
 import { useIsOffline } from '../../store/session/hooks';
 import type { InspectionOf } from '../../store/useImportWizard';
 import { TransferProgress } from '../shared/TransferProgress';
 import { describeImportError, IMPORT_LIMITS } from './importErrors';
-import { StepError, StepHeading, type RequestStatus } from './stepParts';
+import { StepHeading, type RequestStatus } from './stepParts';
 
 interface FileStepProps {
   status: RequestStatus;
@@ -31,7 +31,7 @@ export function FileStep({
   const footer = (
     <>
       {isOffline && <Callout tone="warning" message={t('errors.needsConnection')} />}
-      <StepError
+      <ErrorCallout
         message={
           status.errorMessage ??
           (fileError && describeImportError(t, fileError.code, fileError.line))

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
+import { Callout, ErrorCallout } from '../../components/Callout';
 import { cardStyles, DividedCard, Section } from '../../components/Card';
 import { ChipField } from '../../components/Chip';
 import { Column, layoutStyles, Row } from '../../components/Layout';
@@ -18,7 +18,7 @@ import { useStaffNameLookup } from '../../store/staff';
 import { useAddedCount, type ImportDraft } from '../../store/useImportWizard';
 import { LevelBadge } from '../shared/recordMarks';
 import { ReportList } from './ReportList';
-import { StepError, StepHeading, type RequestStatus } from './stepParts';
+import { StepHeading, type RequestStatus } from './stepParts';
 
 function SampleRow({ customer }: { customer: ImportPreview['samples'][number] }) {
   const { t } = useTranslation();
@@ -136,7 +136,7 @@ export function PreviewStep(props: PreviewStepProps) {
         )}
       </ReportList>
       <ScreenFooter>
-        <StepError message={status.errorMessage} />
+        <ErrorCallout message={status.errorMessage} />
         <PreviewActions {...props} />
       </ScreenFooter>
     </>

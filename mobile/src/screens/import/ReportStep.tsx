@@ -2,10 +2,11 @@ import type { ImportReport } from '@sampan/domain/import/api';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { ErrorCallout } from '../../components/Callout';
 import { ScreenFooter } from '../../components/ScrollScreen';
 import { useAppNavigation } from '../../navigation/routeTypes';
 import { ReportList } from './ReportList';
-import { StepError, StepHeading, type RequestStatus } from './stepParts';
+import { StepHeading, type RequestStatus } from './stepParts';
 
 interface ReportStepProps {
   status: RequestStatus;
@@ -26,7 +27,7 @@ export function ReportStep({ status, report, onChooseFile }: ReportStepProps) {
         <Button variant="secondary" label={t('import.chooseAnotherFile')} onPress={onChooseFile} />
       </ReportList>
       <ScreenFooter>
-        <StepError message={status.errorMessage} />
+        <ErrorCallout message={status.errorMessage} />
         <Button
           label={t('import.viewCustomers')}
           onPress={() => navigation.popTo('Home', { screen: 'Customers' })}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
-import { Callout } from '../../components/Callout';
 import { Column } from '../../components/Layout';
 
 const STEPS = ['file', 'columns', 'preview', 'report'] as const;
@@ -29,8 +28,4 @@ export function StepHeading({ step, detail }: { step: (typeof STEPS)[number]; de
       )}
     </Column>
   );
-}
-
-export function StepError({ message }: { message: string | undefined }) {
-  return message === undefined ? null : <Callout tone="danger" message={message} />;
 }

@@ -9,7 +9,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
+import { ErrorCallout } from '../../components/Callout';
 import { Sheet, SheetBody } from '../../components/Sheet';
 import { generateId } from '../../services/device/generateId';
 import { useEditLibrary } from '../../store/library';
@@ -68,7 +68,7 @@ export function CategoryNameModal({ kind, category, onSaved, onClose }: Category
           enterKeyHint="done"
           onSubmitEditing={() => save.run()}
         />
-        {save.errorMessage !== undefined && <Callout tone="danger" message={save.errorMessage} />}
+        <ErrorCallout message={save.errorMessage} />
       </SheetBody>
     </Sheet>
   );

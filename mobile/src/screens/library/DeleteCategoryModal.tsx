@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
+import { Callout, ErrorCallout } from '../../components/Callout';
 import { ChipField } from '../../components/Chip';
 import { Sheet, SheetBody } from '../../components/Sheet';
 import { useCategories, useEditLibrary, useLibraryItems } from '../../store/library';
@@ -62,9 +62,7 @@ export function DeleteCategoryModal({ category, onClose }: DeleteCategoryModalPr
             onChange={setDestinationId}
           />
         )}
-        {deletion.errorMessage !== undefined && (
-          <Callout tone="danger" message={deletion.errorMessage} />
-        )}
+        <ErrorCallout message={deletion.errorMessage} />
       </SheetBody>
     </Sheet>
   );

@@ -1,5 +1,4 @@
 import type { Customer } from '@sampan/domain/customers/schema';
-import { excludeOwner } from '@sampan/domain/edits/viewers';
 import {
   listConflictingFields,
   mergeCustomersContract,
@@ -33,11 +32,7 @@ function MergeForm({ survivor, duplicate }: { survivor: Customer; duplicate: Cus
   const formatField = useCustomerFieldFormatter();
   const [fieldsFromDuplicate, setFieldsFromDuplicate] = useState<ChoosableField[]>([]);
   const fields = mergeFields(survivor, duplicate, fieldsFromDuplicate);
-  const merged = {
-    ...survivor,
-    ...fields,
-    collaboratorIds: excludeOwner(fields.collaboratorIds, fields.ownerId),
-  };
+  const merged = { ...survivor, ...fields };
 
   const chooseField = (field: ChoosableField, customer: Customer) => {
     const otherFields = fieldsFromDuplicate.filter((other) => other !== field);

@@ -3,7 +3,7 @@ import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-f
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
+import { Callout, ErrorCallout } from '../../components/Callout';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import type { ReasonMessages } from './describeError';
 import { useAction } from './useAction';
@@ -36,7 +36,7 @@ export function FormScreen<Input extends FieldValues, Output>(
     <ScrollScreen
       footer={
         <>
-          {errorMessage !== undefined && <Callout tone="danger" message={errorMessage} />}
+          <ErrorCallout message={errorMessage} />
           <Button
             label={submitLabel ?? t('common.save')}
             isBusy={submit.isBusy}

@@ -1,4 +1,3 @@
-import { buildSearchKey, createSearchMatcher } from '@sampan/domain/search/searchTerms';
 import type { Staff } from '@sampan/domain/staff/schema';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { Field, FieldButton, type FieldProps } from '../../components/Field';
 import { DropdownChip } from '../../components/FilterBar';
 import { OptionSheet } from '../../components/OptionSheet';
-import { useStaffList, useStaffNameLookup } from '../../store/staff';
+import { searchStaff, useStaffList, useStaffNameLookup } from '../../store/staff';
 
 function searchStaffOptions(staff: readonly Staff[], query: string) {
-  const isMatch = createSearchMatcher(query);
-  return staff
-    .filter(({ displayName, email }) => isMatch(buildSearchKey([displayName, email])))
-    .map(({ id, displayName, email }) => ({ value: id, label: displayName, detail: email }));
+  return searchStaff(staff, query).map(({ id, displayName, email }) => ({
+    value: id,
+    label: displayName,
+    detail: email,
+  }));
 }
 
 interface StaffFieldProps<Value> extends FieldProps {

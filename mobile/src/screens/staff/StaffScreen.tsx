@@ -9,12 +9,8 @@ import { getRecordId, RecordList } from '../../components/RecordList';
 import { SearchBar } from '../../components/SearchBar';
 import { useAppNavigation } from '../../navigation/routeTypes';
 import { useCoverage } from '../../store/records';
-import {
-  needsHandOver,
-  searchStaffMembers,
-  useStaffMembers,
-  type StaffMember,
-} from '../../store/staffManagement';
+import { searchStaff } from '../../store/staff';
+import { needsHandOver, useStaffMembers, type StaffMember } from '../../store/staffManagement';
 import { ListEmptyState } from '../shared/recordStates';
 import { HandOverCallout, StaffBadges } from './staffParts';
 
@@ -54,7 +50,7 @@ export function StaffScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [query, setQuery] = useState('');
-  const members = searchStaffMembers(useStaffMembers(), query);
+  const members = searchStaff(useStaffMembers(), query);
 
   return (
     <>

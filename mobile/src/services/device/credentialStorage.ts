@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 
-import { SerialExecutor } from '../sync/timing';
+import { SerialExecutor } from '../SerialExecutor';
 
 /** In code points of at most four UTF-8 bytes, so that a value stays under 2,000 bytes. */
 const CHUNK_LENGTH = 490;

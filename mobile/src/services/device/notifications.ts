@@ -4,7 +4,7 @@ import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import * as z from 'zod';
 
-import { SerialExecutor } from '../sync/timing';
+import { SerialExecutor } from '../SerialExecutor';
 import type {
   DeviceNotifications,
   LocalNotification,

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { KeyValueStorage } from '../sync/ports';
-import { SerialExecutor } from '../sync/timing';
+import { SerialExecutor } from '../SerialExecutor';
 
 export function createDeviceStorage(): KeyValueStorage {
   // AsyncStorage merges concurrent multiGet calls, so an unreadable shard would fail the queue's read.

@@ -2,13 +2,8 @@ import type { Actor } from '@sampan/domain/staff/policy';
 
 import { RemoteUnavailableError } from './errors';
 import type { AccountStatus, ErrorReporter, RemoteStore } from './ports';
-import {
-  AutoResetEvent,
-  getBackoffDelay,
-  HEARTBEAT_INTERVAL_MS,
-  PROBE_TIMEOUT_MS,
-  withTimeout,
-} from './timing';
+import { AutoResetEvent } from './AutoResetEvent';
+import { getBackoffDelay, HEARTBEAT_INTERVAL_MS, PROBE_TIMEOUT_MS, withTimeout } from './timing';
 
 /** "offline" means that Firebase does not answer, whatever the device's network state is. */
 export type ConnectionStatus = 'connecting' | 'online' | 'offline';

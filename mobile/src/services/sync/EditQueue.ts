@@ -4,7 +4,7 @@ import * as z from 'zod';
 
 import type { KeyValueStorage } from './ports';
 import { getUserKeyPrefix, parseStoredJson, readByPrefix } from './storedJson';
-import { SerialExecutor } from './timing';
+import { SerialExecutor } from '../SerialExecutor';
 
 const QUEUE_FORMAT_VERSION = 1;
 
@@ -20,7 +20,7 @@ const queueEntrySchema = z.object({
   notSavedReason: notSavedReasonSchema.nullable(),
 });
 
-export type NotSavedReason = z.infer<typeof notSavedReasonSchema>;
+type NotSavedReason = z.infer<typeof notSavedReasonSchema>;
 export type QueueEntry = z.infer<typeof queueEntrySchema>;
 
 /** An entry that cannot be parsed. Its text is kept so that the person can still copy it. */

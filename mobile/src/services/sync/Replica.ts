@@ -10,7 +10,7 @@ import { getRevocationId } from '@sampan/domain/records/revocation';
 import type { Coverage, IdsByCollection } from '@sampan/domain/records/tables';
 import { isManager, type Actor } from '@sampan/domain/staff/policy';
 
-export interface ReplicaCollection {
+interface ReplicaCollection {
   /** Includes tombstones, and records outside the window that paging or a listener delivered. */
   readonly records: Map<string, StoredRecord>;
   /** Ids that changed since the last write to storage. */

@@ -7,7 +7,7 @@ import type { Replica } from './Replica';
 import { advanceWindow, isInWindow } from './replicaWindow';
 import { parseShard, serializeAllShards, serializeChangedShards } from './shards';
 import { CACHE_KEY_PREFIX, getUserKeyPrefix, readStoredJson } from './storedJson';
-import { SerialExecutor } from './timing';
+import { SerialExecutor } from '../SerialExecutor';
 
 const REPLICA_FORMAT_VERSION = 1;
 

@@ -25,7 +25,7 @@ const NOTIFY_DELAY_PER_EDIT_MS = 5;
 const SAVE_DELAY_MS = 50;
 const SAVE_RETRY_DELAY_MS = 30 * SECOND_MS;
 
-export interface SyncDependencies {
+interface SyncDependencies {
   actor: Actor;
   storage: KeyValueStorage;
   remote: RemoteStore;

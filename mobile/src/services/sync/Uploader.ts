@@ -3,7 +3,8 @@ import type { Edit, EditResult } from '@sampan/domain/edits/edit';
 import type { EditQueue, QueueEntry } from './EditQueue';
 import { RemoteUnavailableError } from './errors';
 import type { ErrorReporter } from './ports';
-import { AutoResetEvent, getBackoffDelay } from './timing';
+import { AutoResetEvent } from './AutoResetEvent';
+import { getBackoffDelay } from './timing';
 
 const STUCK_FAILURE_COUNT = 3;
 

@@ -6,7 +6,7 @@ import {
 import type { DocumentData } from '@sampan/domain/records/documentCodec';
 
 /** In UTF-16 code units of at most three UTF-8 bytes each, so a shard stays under 500 KB. */
-export const MAX_SHARD_LENGTH = 160_000;
+const MAX_SHARD_LENGTH = 160_000;
 
 /** FNV-1a with a final fold. Part of the stored format: changing it needs a new format version. */
 function getShardIndex(id: string, shardCount: number): number {
@@ -17,7 +17,7 @@ function getShardIndex(id: string, shardCount: number): number {
   return ((hash ^ (hash >>> 16)) >>> 0) % shardCount;
 }
 
-export interface ShardUpdate {
+interface ShardUpdate {
   shardCount: number;
   textByIndex: Map<number, string>;
 }

@@ -1,4 +1,4 @@
-export interface ThrottledTask {
+interface ThrottledTask {
   /** Runs the task after the delay, unless a run is already scheduled. */
   schedule(): void;
   /** Cancels the scheduled run and ignores later calls to `schedule`. */

@@ -23,38 +23,3 @@ export function getBackoffDelay(failureCount: number, randomFraction: number): n
   const ceiling = Math.min(SECOND_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS);
   return (ceiling * (1 + randomFraction)) / 2;
 }
-
-/** An auto-reset event for one waiting task: `set` ends the current wait, or else the next one. */
-export class AutoResetEvent {
-  private isSet = false;
-  private release: (() => void) | undefined;
-
-  set(): void {
-    this.isSet = true;
-    this.release?.();
-  }
-
-  async wait(timeoutMs?: number): Promise<void> {
-    if (!this.isSet) {
-      let timer: ReturnType<typeof setTimeout> | undefined;
-      await new Promise<void>((resolve) => {
-        this.release = resolve;
-        if (timeoutMs !== undefined) timer = setTimeout(resolve, timeoutMs);
-      });
-      clearTimeout(timer);
-    }
-    this.isSet = false;
-  }
-}
-
-/** Runs asynchronous tasks one at a time, in call order. */
-export class SerialExecutor {
-  private tail: Promise<unknown> = Promise.resolve();
-
-  run<Result>(task: () => Promise<Result>): Promise<Result> {
-    // A failure reaches that task's caller through its own promise and must not block later tasks.
-    const result = this.tail.then(task, task);
-    this.tail = result;
-    return result;
-  }
-}

@@ -22,7 +22,7 @@ const savedStateSchema = z.object({
   lastPromptDate: z.string().nullable(),
 });
 
-export interface UpdateState extends z.infer<typeof savedStateSchema> {
+interface UpdateState extends z.infer<typeof savedStateSchema> {
   prompt: 'none' | 'dismissible' | 'blocking';
 }
 

@@ -4,7 +4,7 @@ import { createStore } from 'zustand';
 import { reportError } from '../../services/reportError';
 import type { KeyValueStorage } from '../../services/sync/ports';
 import { getUserKeyPrefix, parseStoredJson, readByPrefix } from '../../services/sync/storedJson';
-import { SerialExecutor } from '../../services/sync/timing';
+import { SerialExecutor } from '../../services/SerialExecutor';
 
 /** One person's small device-only values, such as form drafts. Reads are synchronous after `load`. */
 export class LocalValues {

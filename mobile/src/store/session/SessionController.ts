@@ -16,7 +16,7 @@ import { reportError } from '../../services/reportError';
 import type { AccountStatus, SessionEndReason } from '../../services/sync/ports';
 import { removeStoredReplica } from '../../services/sync/ReplicaStorage';
 import { readStoredJson } from '../../services/sync/storedJson';
-import { SerialExecutor } from '../../services/sync/timing';
+import { SerialExecutor } from '../../services/SerialExecutor';
 import { SessionLock } from './SessionLock';
 import {
   openUserSession,
@@ -27,7 +27,7 @@ import {
 
 const ACCOUNT_KEY = 'device/account';
 
-export type SessionState =
+type SessionState =
   | { status: 'starting' | 'startFailed' | 'openInAnotherTab' }
   | { status: 'signedOut'; reason?: SessionEndReason }
   | { status: 'signedIn'; session: UserSession };

@@ -16,7 +16,7 @@ import type { QueueEntry } from '../../services/sync/EditQueue';
 import { RemoteUnavailableError } from '../../services/sync/errors';
 import type { AccountStatus } from '../../services/sync/ports';
 import { SyncEngine, type SyncState } from '../../services/sync/SyncEngine';
-import type { FunctionCaller } from '../services';
+import type { FunctionCaller } from '../appServices';
 import { LocalValues } from './LocalValues';
 
 /** Enough to open the app offline, before Firebase Auth has started. It holds no credential. */
@@ -42,6 +42,8 @@ export interface UserSession {
   syncStore: StoreApi<SessionSyncState>;
   localValues: LocalValues;
   /** For operations that cannot queue. Rejects at once while offline. */
+  runOnlineRequest: <Result>(sendRequest: () => Promise<Result>) => Promise<Result>;
+  /** Calls a function through `runOnlineRequest`. */
   callFunction: FunctionCaller;
   /** Each runs once when the person signs out or is signed out. */
   signOutTasks: Set<() => Promise<void>>;
@@ -78,6 +80,19 @@ export async function openUserSession(
   let isStarted = false;
   const unsubscribe = subscribeToReconnectSignals(() => engine.syncNow());
 
+  async function runOnlineRequest<Result>(sendRequest: () => Promise<Result>): Promise<Result> {
+    try {
+      if (engine.getState().connectionStatus === 'offline') {
+        throw new RemoteUnavailableError('The request needs a connection');
+      }
+      return await sendRequest();
+    } catch (error) {
+      const isDisabled = error instanceof RequestRejectedError && error.reason === ACCOUNT_DISABLED;
+      if (isDisabled || error instanceof RemoteUnavailableError) engine.syncNow();
+      throw error;
+    }
+  }
+
   return {
     account,
     actor,
@@ -87,19 +102,9 @@ export async function openUserSession(
     // Registered here, because a revoked session can end at launch before any screen has mounted.
     signOutTasks: new Set([deleteSavedFiles, deviceNotifications.removeAll]),
 
-    async callFunction(contract, request) {
-      try {
-        if (engine.getState().connectionStatus === 'offline') {
-          throw new RemoteUnavailableError(`${contract.name} needs a connection`);
-        }
-        return await callFunction(firebase, contract, request);
-      } catch (error) {
-        const isDisabled =
-          error instanceof RequestRejectedError && error.reason === ACCOUNT_DISABLED;
-        if (isDisabled || error instanceof RemoteUnavailableError) engine.syncNow();
-        throw error;
-      }
-    },
+    runOnlineRequest,
+    callFunction: (contract, request) =>
+      runOnlineRequest(() => callFunction(firebase, contract, request)),
 
     connect() {
       if (isStarted) return;
