@@ -12,6 +12,7 @@ import {
 } from '../config/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { layoutStyles } from './Layout';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
@@ -41,7 +42,7 @@ interface ButtonProps {
   icon?: IconName;
   isBusy?: boolean;
   disabled?: boolean;
-  /** Shares the width of a row with the other buttons in it. */
+  /** Shares the width of a wrapping row with the other buttons in it. */
   fill?: boolean;
 }
 
@@ -54,7 +55,7 @@ export function Button(props: ButtonProps) {
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       onPress={() => props.onPress()}
-      style={[styles.button, styles.labelled, variantStyles[variant], fill && styles.fill]}
+      style={[styles.button, styles.labelled, variantStyles[variant], fill && layoutStyles.grow]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={tones[tone]} />}
       {icon && !isBusy && <Icon name={icon} tone={tone} size={18} />}
@@ -118,7 +119,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     maxWidth: '100%',
   },
-  fill: { flexGrow: 1, flexShrink: 1 },
   label: { flexShrink: 1, textAlign: 'center' },
   stacked: {
     flex: 1,

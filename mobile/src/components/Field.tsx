@@ -49,7 +49,7 @@ export function FieldValue({ text, isPlaceholder, icon = 'chevron-down' }: Field
       <AppText
         tone={isPlaceholder ? 'muted' : 'primary'}
         numberOfLines={3}
-        style={[fieldStyles.text, layoutStyles.grow]}
+        style={[fieldStyles.text, layoutStyles.fill]}
       >
         {text}
       </AppText>

@@ -25,8 +25,8 @@ export function Divider() {
 export const layoutStyles = StyleSheet.create({
   // minWidth lets a browser wrap a long word instead of widening the row.
   fill: { flex: 1, minWidth: 0 },
-  /** Like `fill`, but in a wrapping row it moves its neighbour to the next line before it shrinks. */
-  grow: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+  /** `fill` for a wrapping row. With flexShrink, Yoga would squeeze a lone child instead of wrapping. */
+  grow: { flexGrow: 1, maxWidth: '100%' },
   shrink: { flexShrink: 1, minWidth: 0 },
   centeredText: { textAlign: 'center' },
 });
