@@ -193,3 +193,18 @@ test('a note whose customer is merged while it is typed goes to the survivor', a
     .poll(() => listLiveRecords('followUps'))
     .toMatchObject([{ customerId: chan.id, note: 'Wants a quote' }]);
 });
+
+test('adding a first customer from the picker returns to the half-written follow-up', async ({
+  openApp,
+}) => {
+  const page = await openApp(amy);
+  await page.goto('/follow-ups/new');
+  await getField(page, 'Note').fill('Wants a quote');
+  await page.getByRole('button', { name: /^Customer/ }).click();
+  await getButton(getDialog(page), 'Add customer').click();
+  await getField(page, 'Name').fill('陳大文');
+
+  await getButton(page, 'Save').click();
+
+  await expect(getField(page, 'Note')).toHaveValue('Wants a quote');
+});

@@ -22,7 +22,7 @@ export type TabParams = {
 
 export type ScreenParams = {
   CustomerDetail: { customerId: string };
-  CustomerCreate: undefined;
+  CustomerCreate: { source: 'picker' } | undefined;
   CustomerEdit: { customerId: string };
   FollowUpDetail: { followUpId: string };
   FollowUpCreate: { customerId?: string } | undefined;

@@ -24,6 +24,7 @@ import { CustomerFormFields } from './CustomerFormFields';
 export function CustomerCreateScreen() {
   const navigation = useAppNavigation();
   const { engine, actor } = useSession();
+  const isOpenedFromPicker = useRouteParams<'CustomerCreate'>()?.source === 'picker';
   const { form, isDraftRestored, clearDraft } = useDraftForm({
     draftKey: 'customer/new',
     schema: customerFieldsSchema,
@@ -34,7 +35,8 @@ export function CustomerCreateScreen() {
     const recordId = generateId();
     await engine.submitEdit({ kind: 'customer.create', recordId, fields }, fields.name);
     clearDraft();
-    navigation.replace('CustomerDetail', { customerId: recordId });
+    if (isOpenedFromPicker) navigation.goBack();
+    else navigation.replace('CustomerDetail', { customerId: recordId });
   };
 
   return (

@@ -43,7 +43,7 @@ function CustomerSheet(props: CustomerChoice & { emptyLabel?: string; onClose: (
             label={t('customers.add')}
             onPress={() => {
               onClose();
-              navigation.navigate('CustomerCreate');
+              navigation.navigate('CustomerCreate', { source: 'picker' });
             }}
           />
         </StateView>
