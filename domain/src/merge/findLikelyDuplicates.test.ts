@@ -38,3 +38,11 @@ test('a shared name alone is no match', () => {
 test('a customer does not match itself', () => {
   expect(listMatchKinds({ phone: '+85291234567', otherPhone: '+85291234567' })).toEqual([]);
 });
+
+test('customers of the same age pair alike in either order', () => {
+  const [first, second] = ['first', 'second'].map((id) =>
+    buildCustomer({ id, name: id, ownerId: 'amy', phone: '+85291234567', createdAt: 1 }),
+  );
+
+  expect(findLikelyDuplicates([second, first])).toEqual(findLikelyDuplicates([first, second]));
+});

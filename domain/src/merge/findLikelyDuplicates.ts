@@ -28,7 +28,7 @@ export function findLikelyDuplicates(customers: Iterable<Customer>): DuplicatePa
   const pairsByIds = new Map<string, DuplicatePair>();
 
   for (const customer of [...customers].sort(
-    (first, second) => first.createdAt - second.createdAt,
+    (first, second) => first.createdAt - second.createdAt || (first.id < second.id ? -1 : 1),
   )) {
     for (const [kind, value] of listMatchKeys(customer)) {
       if (!value) continue;
