@@ -28,6 +28,9 @@ function buildTablesFromScratch(replica, pendingEntries) {
 const customerId = fc.constantFrom('chan', 'lee', 'wong');
 const childId = fc.constantFrom('first', 'second', 'third');
 const receivedRecord = fc.oneof(
+  customerId.map((id) => ['customers', { id, deleted: true, accessVersion: 2 }]),
+  childId.map((id) => ['followUps', { id, deleted: true }]),
+  fc.constant(['revocations', { id: 'customers_wong', viewerIds: [amy.id], accessVersion: 2 }]),
   fc
     .tuple(customerId, fc.constantFrom('amy', 'amy', 'ben'))
     .map(([id, ownerId]) => ['customers', buildCustomer({ id, name: id, ownerId })]),
@@ -51,7 +54,7 @@ const step = fc.record({
   receivedRecords: fc.array(receivedRecord, { maxLength: 2 }),
   evictedFollowUpId: fc.option(childId, { freq: 2 }),
   followUpCoverage: fc.option(
-    fc.record({ isLoaded: fc.boolean(), completeAfter: fc.constantFrom(null, Infinity) }),
+    fc.record({ isLoaded: fc.boolean(), completeAfter: fc.constantFrom(null, 0, Infinity) }),
     { freq: 2 },
   ),
   pendingPayloads: fc.array(pendingPayload, { maxLength: 2 }),
@@ -76,7 +79,7 @@ test('after any sequence of changes, the tables equal tables that are built from
         );
       }
     }),
-    { seed: 1, numRuns: 50 },
+    { seed: 1, numRuns: 100 },
   );
 });
 
