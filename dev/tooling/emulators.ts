@@ -18,13 +18,15 @@ import { resolveProjectPath } from './paths';
 import { assertEmulatorPrerequisites, assertPortsFree } from './prerequisites';
 import { startService, type Service } from './processes';
 
-interface EmulatorOptions {
+export interface EmulatorOptions {
   host: string;
   ports: Ports;
   /** Keeps the data between runs. */
   dataDirectory?: string;
   /** Reloads the rules and functions when their source changes. */
   watchesSource?: boolean;
+  /** For bulk writes, each of which would queue a trigger. */
+  omitsFunctions?: boolean;
   env?: Record<string, string>;
   onLine: (line: string) => void;
 }
@@ -99,7 +101,8 @@ export async function startEmulators(options: EmulatorOptions): Promise<Service>
   const directory = getWorkDirectory(ports);
   await prepareProject(directory, options);
 
-  const args = ['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID];
+  const names = options.omitsFunctions ? 'auth,firestore' : 'auth,firestore,functions';
+  const args = ['emulators:start', '--only', names, '--project', PROJECT_ID];
   if (dataDirectory) {
     mkdirSync(dataDirectory, { recursive: true });
     args.push('--export-on-exit', getExportDirectory(dataDirectory));
