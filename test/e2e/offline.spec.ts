@@ -180,20 +180,20 @@ test('follow-ups beyond the window need a connection, and then page in', async (
     note: NOTE,
     occurredAt: Date.now() - 3000 * HOUR_MS,
   });
-  await server.runWithoutTriggers(() =>
-    server.insertRecords({ customers: [lai], followUps: [...recentFollowUps, oldFollowUp] }),
-  );
-  const page = await openApp(amy);
-  await goOffline(page, amy);
+  await runTestsWithoutTriggers(async () => {
+    await server.insertRecords({ customers: [lai], followUps: [...recentFollowUps, oldFollowUp] });
+    const page = await openApp(amy);
+    await goOffline(page, amy);
 
-  await page.goto('/follow-ups');
-  await expect(getText(page, 'The newest 2,000')).toBeVisible();
-  await chooseOption(page, 'Customer', chan.name);
-  await expect(getText(page, 'Older records need a connection')).toBeVisible();
-  await expect(getItems(page, 'follow-up-row')).toHaveCount(0);
+    await page.goto('/follow-ups');
+    await expect(getText(page, 'The newest 2,000')).toBeVisible();
+    await chooseOption(page, 'Customer', chan.name);
+    await expect(getText(page, 'Older records need a connection')).toBeVisible();
+    await expect(getItems(page, 'follow-up-row')).toHaveCount(0);
 
-  await reconnectFirebase(page);
-  await expect(getItems(page, 'follow-up-row')).toContainText(NOTE);
+    await reconnectFirebase(page);
+    await expect(getItems(page, 'follow-up-row')).toContainText(NOTE);
+  });
 });
 
 test('a queue of 1,000 edits drains in order while the app stays usable', async ({ openApp }) => {

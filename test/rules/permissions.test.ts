@@ -11,7 +11,16 @@ import {
   buildServiceCreation,
   buildUpdate,
 } from '../support/editPayloads';
-import { admin, amy, ben, carmen, manager, resetServer, server } from '../support/server';
+import {
+  admin,
+  amy,
+  ben,
+  carmen,
+  manager,
+  resetServer,
+  runTestsWithoutTriggers,
+  server,
+} from '../support/server';
 import { commitWithReceipt, createScenario } from './support';
 
 /** How the actor relates to the records. A former author owns the children but not the customer. */
@@ -63,7 +72,7 @@ const PERMISSIONS = [
 ];
 
 // Hundreds of follow-ups are written here, and the emulator would run a trigger for each.
-aroundAll(server.runWithoutTriggers);
+aroundAll(runTestsWithoutTriggers);
 beforeAll(() => resetServer());
 
 describe.each([amy, manager, admin])('$role', (account) => {

@@ -16,6 +16,11 @@ export async function resetServer(accounts = ACCOUNTS) {
   await server.createAccounts(accounts);
 }
 
+/** For tests that write many follow-ups. Deleting those at the next reset would run triggers too. */
+export function runTestsWithoutTriggers(runTests) {
+  return server.runWithoutTriggers(() => runTests().finally(server.deleteAllDocuments));
+}
+
 export async function readRecord(collection, id) {
   const data = await server.database.getDocument(`${collection}/${id}`);
   return data && parseStoredRecord(collection, data);
