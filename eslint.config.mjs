@@ -144,7 +144,10 @@ export default defineConfig(
       ],
     },
   },
-  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly', __filename: 'readonly' } },
+  },
   // Expo's preset matches no .mts file.
   { files: ['*.config.mts'] },
   IMPORT_BOUNDARIES,

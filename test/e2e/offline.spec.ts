@@ -14,6 +14,7 @@ import {
   manager,
   readRecord,
   resetServer,
+  runTestsWithoutTriggers,
   server,
 } from '../support/server';
 import { createFollowUp, updateCustomer, updateEntry } from '../sync/support/payloads';

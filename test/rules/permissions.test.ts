@@ -19,7 +19,6 @@ import {
   manager,
   resetServer,
   runTestsWithoutTriggers,
-  server,
 } from '../support/server';
 import { commitWithReceipt, createScenario } from './support';
 
