@@ -8,18 +8,19 @@ import type { QueryValue } from '@sampan/domain/records/query';
 
 import type { DocumentQuery, DocumentReader } from './database';
 
-const PAGE_SIZE = 2000;
+const DEFAULT_PAGE_SIZE = 2000;
 
 /** Yields every document of a query, holding one page at a time. `orderBy` must end with `id`. */
 export async function* scanDocuments(
   reader: DocumentReader,
   { orderBy = [['id', 'asc']], ...query }: Omit<DocumentQuery, 'startAfter' | 'limit'>,
+  pageSize = DEFAULT_PAGE_SIZE,
 ): AsyncGenerator<DocumentData> {
   let startAfter: QueryValue[] | undefined;
   do {
-    const page = await reader.queryDocuments({ ...query, orderBy, startAfter, limit: PAGE_SIZE });
+    const page = await reader.queryDocuments({ ...query, orderBy, startAfter, limit: pageSize });
     yield* page;
-    const lastDocument = page[PAGE_SIZE - 1];
+    const lastDocument = page[pageSize - 1];
     startAfter = lastDocument && orderBy.map(([field]) => lastDocument[field] as QueryValue);
   } while (startAfter);
 }

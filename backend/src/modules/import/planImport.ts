@@ -19,14 +19,20 @@ export interface ImportOptions extends ReadOptions, ParseOptions {
 
 /** Keeps a report under the 32 MB that a function can return. */
 const MAX_REPORTED_PROBLEM_COUNT = 100_000;
+/** Identities are a few short fields, so larger pages save round trips at little cost in memory. */
+const IDENTITY_PAGE_SIZE = 10_000;
 
 async function indexVisibleCustomers(reader: DocumentReader, actor: Actor) {
   const index = new CustomerIndex();
-  const documents = scanDocuments(reader, {
-    collection: 'customers',
-    filters: getVisibilityFilters('customers', actor),
-    select: ['deleted', ...identitySchema.keyof().options],
-  });
+  const documents = scanDocuments(
+    reader,
+    {
+      collection: 'customers',
+      filters: getVisibilityFilters('customers', actor),
+      select: ['deleted', ...identitySchema.keyof().options],
+    },
+    IDENTITY_PAGE_SIZE,
+  );
   for await (const data of documents) {
     if (!data.deleted) index.add(identitySchema.parse(data));
   }
