@@ -35,3 +35,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
 });
+
+export const menuRowStyle = styles.row;

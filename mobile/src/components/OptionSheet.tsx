@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { spacing } from '../config/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Column, Divider } from './Layout';
+import { menuRowStyle } from './MenuRow';
 import type { Option } from './options';
 import { RecordList } from './RecordList';
 import { ScreenFooter } from './ScrollScreen';
@@ -30,7 +30,7 @@ export function OptionRow({ option, isSelected, isMultiple, onPress }: OptionRow
       role={isMultiple ? 'checkbox' : 'radio'}
       aria-checked={isSelected}
       onPress={onPress}
-      style={styles.row}
+      style={menuRowStyle}
     >
       <Icon
         name={isSelected ? selectedIcon : unselectedIcon}
@@ -107,13 +107,3 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    minHeight: 48,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.sm,
-  },
-});
